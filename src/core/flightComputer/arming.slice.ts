@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const armingSlice = createSlice({
+  name: 'arming',
+  initialState: {},
+  reducers: {},
+});

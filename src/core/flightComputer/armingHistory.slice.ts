@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const armingHistorySlice = createSlice({
+  name: 'armingHistory',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const calibrationSlice = createSlice({
+  name: 'calibration',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const deploymentSlice = createSlice({
+  name: 'deployment',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const importsSlice = createSlice({
+  name: 'imports',
+  initialState: {},
+  reducers: {},
+});

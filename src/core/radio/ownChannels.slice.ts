@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const ownChannelsSlice = createSlice({
+  name: 'ownChannels',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const radioSlice = createSlice({
+  name: 'radio',
+  initialState: {},
+  reducers: {},
+});

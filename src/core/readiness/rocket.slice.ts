@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const rocketSlice = createSlice({
+  name: 'rocket',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const phoneSlice = createSlice({
+  name: 'phone',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const trackersSlice = createSlice({
+  name: 'trackers',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const downloadsSlice = createSlice({
+  name: 'downloads',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const voiceSlice = createSlice({
+  name: 'voice',
+  initialState: {},
+  reducers: {},
+});

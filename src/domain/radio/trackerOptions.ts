@@ -1,0 +1,6 @@
+/** Options that exist on original-generation trackers only. */
+export interface TrackerOptions {
+  isRelayEnabled: boolean;
+  isSimulatingFlight: boolean;
+  isRecordingEnabled: boolean;
+}
