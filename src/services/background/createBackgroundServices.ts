@@ -1,8 +1,16 @@
-import type {ServiceContext, Startable} from '../ServiceContext';
 import type {RecoveryServices} from '../recovery/createRecoveryServices';
-export type BackgroundServices = Startable;
+import type {ServiceContext, Startable} from '../ServiceContext';
+import {DisplayWakeLock} from './DisplayWakeLock';
+
+export interface BackgroundServices extends Startable {
+  displayWakeLock: DisplayWakeLock;
+}
 
 export const createBackgroundServices = (
-  _context: ServiceContext,
+  context: ServiceContext,
   _recovery: RecoveryServices,
-): BackgroundServices => ({start: () => undefined, stop: () => undefined});
+): BackgroundServices => ({
+  displayWakeLock: new DisplayWakeLock(context.adapters.wakeLock),
+  start: () => undefined,
+  stop: () => undefined,
+});
