@@ -1,0 +1,59 @@
+import sortBy from 'lodash/sortBy';
+import type {Flight} from './flight';
+
+export const LAUNCH_WINDOW_MS = 5 * 60_000;
+
+type GroupableFlight = Pick<
+  Flight,
+  'id' | 'startedAt' | 'launchGroupId' | 'isLaunchGroupManual'
+>;
+
+/** Splits the flights wherever consecutive starts are more than LAUNCH_WINDOW_MS apart. */
+const splitIntoChains = (flights: GroupableFlight[]): GroupableFlight[][] => {
+  const chains: GroupableFlight[][] = [];
+  let previousStart = -Infinity;
+  for (const flight of sortBy(flights, 'startedAt')) {
+    if (flight.startedAt !== null) {
+      if (flight.startedAt - previousStart > LAUNCH_WINDOW_MS) {
+        chains.push([]);
+      }
+      chains.at(-1)?.push(flight);
+      previousStart = flight.startedAt;
+    }
+  }
+  return chains;
+};
+
+/**
+ * Returns the launch group id of each flight, by flight id. Existing group ids
+ * are kept where possible. A flight that the user moved stays with its group,
+ * also when that group merges into another.
+ */
+export const groupFlightsByLaunch = (
+  flights: readonly GroupableFlight[],
+  createGroupId: () => string,
+): Map<string, string | null> => {
+  const groupIds = new Map<string, string | null>();
+  const successorIds = new Map<string | null, string>();
+
+  const automaticFlights = flights.filter(
+    flight => !flight.isLaunchGroupManual,
+  );
+  for (const chain of splitIntoChains(automaticFlights)) {
+    const unclaimedIds = chain.flatMap(({launchGroupId}) =>
+      launchGroupId === null || successorIds.has(launchGroupId)
+        ? []
+        : [launchGroupId],
+    );
+    const groupId = unclaimedIds[0] ?? createGroupId();
+    unclaimedIds.forEach(id => successorIds.set(id, groupId));
+    chain.forEach(({id}) => groupIds.set(id, groupId));
+  }
+
+  for (const {id, launchGroupId} of flights) {
+    if (!groupIds.has(id)) {
+      groupIds.set(id, successorIds.get(launchGroupId) ?? launchGroupId);
+    }
+  }
+  return groupIds;
+};

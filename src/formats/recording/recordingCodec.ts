@@ -1,0 +1,149 @@
+import {FLIGHT_EVENT_NAMES} from '../../domain/flights/flightEvent';
+import {
+  type RecordedFix,
+  type Recording,
+  RECORDING_KINDS,
+  type RecordingInfo,
+} from '../../domain/flights/recording';
+import {MAX_SAMPLE_COUNT} from '../../domain/flights/samples';
+import {type Codec, createCursor, encodeValue} from '../../utils/binary/Codec';
+import {
+  enumeration,
+  fixedList,
+  list,
+  nullable,
+  struct,
+  text,
+} from '../../utils/binary/compositeCodecs';
+import {concatBytes} from '../../utils/binary/concatBytes';
+import {
+  bounded,
+  int32,
+  uint8,
+  uint32,
+  zeroAsNull,
+} from '../../utils/binary/numberCodecs';
+import {deploymentConfigCodec} from '../deploymentConfigCodec';
+import {
+  altitudeMCodec,
+  latitudeCodec,
+  longitudeCodec,
+  unixTimeMsCodec,
+} from '../fieldCodecs';
+import {decodeSamples, encodeSamples, SAMPLE_BYTE_COUNT} from './sampleCodec';
+
+/** The ASCII bytes `DRFL` as a little-endian uint32. */
+const MAGIC_NUMBER = 0x4c465244;
+const FORMAT_VERSION = 1;
+
+export const MAX_HEADER_BYTE_COUNT = 2048;
+export const FIX_BYTE_COUNT = 16;
+
+/** The file is a recording, but in a format version that this release does not know. */
+export class UnsupportedVersionError extends Error {}
+
+const countCodec = bounded(uint32, {min: 0, max: MAX_SAMPLE_COUNT});
+
+const prefixCodec = struct({
+  magicNumber: bounded(uint32, {min: MAGIC_NUMBER, max: MAGIC_NUMBER}),
+  version: uint8,
+});
+
+const infoCodec: Codec<RecordingInfo> = struct({
+  kind: enumeration(RECORDING_KINDS),
+  deviceSerial: zeroAsNull(uint32),
+  deviceName: text,
+  startedAt: zeroAsNull(unixTimeMsCodec),
+  deploymentConfig: nullable(deploymentConfigCodec),
+  events: list(struct({timeMs: int32, name: enumeration(FLIGHT_EVENT_NAMES)})),
+});
+
+const contentsCodec = struct({
+  sampleCount: countCodec,
+  fixCount: countCodec,
+  info: infoCodec,
+});
+
+const fixCodec: Codec<RecordedFix> = struct({
+  timeMs: int32,
+  lat: latitudeCodec,
+  lon: longitudeCodec,
+  altitudeM: altitudeMCodec,
+});
+
+export interface RecordingHeader {
+  info: RecordingInfo;
+  sampleCount: number;
+  fixCount: number;
+  samplesOffset: number;
+  fixesOffset: number;
+  /** The size of the complete recording. */
+  byteCount: number;
+}
+
+export const encodeHeader = (recording: Recording): Uint8Array =>
+  encodeValue(
+    struct({prefix: prefixCodec, contents: contentsCodec}),
+    {
+      prefix: {magicNumber: MAGIC_NUMBER, version: FORMAT_VERSION},
+      contents: {
+        sampleCount: recording.samples.timeMs.length,
+        fixCount: recording.fixes.length,
+        info: recording,
+      },
+    },
+    MAX_HEADER_BYTE_COUNT,
+  );
+
+/** `bytes` starts at the beginning of the recording. Invalid data throws RangeError. */
+export const decodeHeader = (bytes: Uint8Array): RecordingHeader => {
+  const cursor = createCursor(bytes);
+  const {version} = prefixCodec.read(cursor);
+  if (version !== FORMAT_VERSION) {
+    throw new UnsupportedVersionError(
+      `Recording has format version ${version}, expected ${FORMAT_VERSION}`,
+    );
+  }
+  const contents = contentsCodec.read(cursor);
+  const fixesOffset = cursor.offset + contents.sampleCount * SAMPLE_BYTE_COUNT;
+  return {
+    ...contents,
+    samplesOffset: cursor.offset,
+    fixesOffset,
+    byteCount: fixesOffset + contents.fixCount * FIX_BYTE_COUNT,
+  };
+};
+
+export const encodeFixes = (fixes: RecordedFix[]): Uint8Array =>
+  encodeValue(
+    fixedList(fixCodec, fixes.length),
+    fixes,
+    fixes.length * FIX_BYTE_COUNT,
+  );
+
+export const decodeFixes = (bytes: Uint8Array): RecordedFix[] =>
+  fixedList(fixCodec, Math.floor(bytes.length / FIX_BYTE_COUNT)).read(
+    createCursor(bytes),
+  );
+
+export const encodeRecording = (recording: Recording): Uint8Array =>
+  concatBytes([
+    encodeHeader(recording),
+    encodeSamples(recording.samples),
+    encodeFixes(recording.fixes),
+  ]);
+
+/** Decodes in one synchronous step, so it suits small recordings only. */
+export const decodeRecording = (bytes: Uint8Array): Recording => {
+  const {info, samplesOffset, fixesOffset, byteCount} = decodeHeader(bytes);
+  if (bytes.length !== byteCount) {
+    throw new RangeError(
+      `Recording has ${bytes.length} bytes, expected ${byteCount}`,
+    );
+  }
+  return {
+    ...info,
+    samples: decodeSamples(bytes.subarray(samplesOffset, fixesOffset)),
+    fixes: decodeFixes(bytes.subarray(fixesOffset)),
+  };
+};
