@@ -1,0 +1,24 @@
+export const MIN_UPDATE_BATTERY_V = 3.7;
+
+export type FirmwareJobStatus =
+  | {state: 'transferring' | 'verifying' | 'interrupted'}
+  | {state: 'failed'; errorMessage: string}
+  /** `reportedBuild` is null until the device has reconnected. */
+  | {state: 'done'; reportedBuild: number | null};
+
+/** A device's latest update. An idle device has none. */
+export interface FirmwareJob {
+  deviceId: string;
+  fromBuild: number;
+  toBuild: number;
+  /** Bytes that the device had confirmed at the latest change of `status`. */
+  bytesSent: number;
+  totalBytes: number;
+  status: FirmwareJobStatus;
+}
+
+export const isJobRunning = ({status}: FirmwareJob): boolean =>
+  status.state === 'transferring' || status.state === 'verifying';
+
+export const isJobStopped = ({status}: FirmwareJob): boolean =>
+  status.state === 'interrupted' || status.state === 'failed';
