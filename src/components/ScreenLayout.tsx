@@ -1,0 +1,100 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-aware-scroll-view';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  createThemedStyles,
+  MAX_COLUMN_WIDTH,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../theme';
+import {
+  HEADER_OVERLAP,
+  ScreenHeader,
+  type ScreenHeaderProps,
+} from './ScreenHeader';
+import {SkyGradient} from './SkyGradient';
+
+interface ScreenLayoutProps extends ScreenHeaderProps {
+  /** `fixed` is for content that scrolls itself; `fullBleed` also drops the margins. */
+  mode?: 'scroll' | 'fixed' | 'fullBleed';
+  /** Pinned below the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Keeps a field's error line visible above the keyboard. */
+const KEYBOARD_CLEARANCE = 120;
+
+export const ScreenLayout = ({
+  mode = 'scroll',
+  footer,
+  children,
+  ...headerProps
+}: ScreenLayoutProps) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeBottomPadding = Math.max(insets.bottom, SPACING.md);
+  const bottomPadding = {
+    paddingBottom: footer ? SCREEN_MARGIN : safeBottomPadding,
+  };
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      <View style={styles.fill}>
+        {mode !== 'fullBleed' && <SkyGradient />}
+        {mode === 'scroll' && (
+          <KeyboardAwareScrollView
+            enableOnAndroid
+            enableResetScrollToCoords={false}
+            extraHeight={KEYBOARD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}>
+            <View
+              style={[
+                styles.column,
+                styles.content,
+                styles.grow,
+                bottomPadding,
+              ]}>
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+        )}
+        {mode === 'fixed' && (
+          <View
+            style={[styles.column, styles.content, styles.fill, bottomPadding]}>
+            {children}
+          </View>
+        )}
+        {mode === 'fullBleed' && children}
+      </View>
+      {footer ? (
+        <View
+          style={[
+            styles.column,
+            styles.footer,
+            {paddingBottom: safeBottomPadding},
+          ]}>
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  fill: {flex: 1},
+  grow: {flexGrow: 1},
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    gap: SCREEN_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  content: {paddingTop: HEADER_OVERLAP + SPACING.md},
+  footer: {paddingTop: SCREEN_MARGIN},
+}));
