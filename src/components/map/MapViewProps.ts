@@ -27,6 +27,8 @@ export interface MapViewProps {
   /** Dashed line from the last fix to the predicted landing; empty without a prediction. */
   predictedPath: GeoPoint[];
   region: MapRegion;
+  /** Heights that overlays cover. The region's center is drawn at the center of the rest. */
+  padding: {top: number; bottom: number};
   /** Called when the user pans or zooms. */
   onRegionChange: (region: MapRegion) => void;
   mapType: 'standard' | 'satellite';

@@ -1,7 +1,34 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {GeoPoint} from '../../domain/geo';
+
+interface RecoveryState {
+  /** Coordinates that the user typed or pasted. */
+  enteredTarget: GeoPoint | null;
+  /** Per tracker serial, the track for which the user dismissed the live-charges warning. */
+  warnedTrackIdBySerial: Record<number, string>;
+}
+
+const initialState: RecoveryState = {
+  enteredTarget: null,
+  warnedTrackIdBySerial: {},
+};
 
 export const recoverySlice = createSlice({
   name: 'recovery',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    enteredTargetChanged: (state, action: PayloadAction<GeoPoint | null>) => {
+      state.enteredTarget = action.payload;
+    },
+    chargeWarningDismissed: (
+      state,
+      action: PayloadAction<{trackerSerial: number; trackId: string}>,
+    ) => {
+      const {trackerSerial, trackId} = action.payload;
+      state.warnedTrackIdBySerial[trackerSerial] = trackId;
+    },
+  },
 });
+
+export const {enteredTargetChanged, chargeWarningDismissed} =
+  recoverySlice.actions;

@@ -1,8 +1,19 @@
 import type {ServiceContext, Startable} from '../ServiceContext';
 import type {TrackingServices} from '../tracking/createTrackingServices';
-export type RecoveryServices = Startable;
+import {PhoneLocator} from './PhoneLocator';
+
+export interface RecoveryServices extends Startable {
+  phoneLocator: PhoneLocator;
+}
 
 export const createRecoveryServices = (
-  _context: ServiceContext,
+  context: ServiceContext,
   _tracking: TrackingServices,
-): RecoveryServices => ({start: () => undefined, stop: () => undefined});
+): RecoveryServices => {
+  const phoneLocator = new PhoneLocator(context);
+  return {
+    phoneLocator,
+    start: () => phoneLocator.start(),
+    stop: () => phoneLocator.stop(),
+  };
+};

@@ -1,0 +1,193 @@
+import range from 'lodash/range';
+import round from 'lodash/round';
+import sortBy from 'lodash/sortBy';
+import {createPolylinePath} from './createPolylinePath';
+import {
+  createProjection,
+  type Projection,
+  type ScreenPoint,
+  type Size,
+} from './mapProjection';
+import {getRangeRings, getRoundLength} from './mapScale';
+import type {MapMarker, MapMarkerKind, MapViewProps} from './MapViewProps';
+import {
+  areOverlapping,
+  createCenteredRectangle,
+  getFramesAround,
+  placeLabels,
+  type Rectangle,
+} from './placeLabels';
+
+const MIN_GRID_SPACING = 48;
+const MIN_RING_SPACING = 100;
+const LEGEND_SIZE = {width: 180, height: 56};
+/** An upper estimate for the label font, since text is not measured. */
+const CHARACTER_WIDTH = 8;
+const LABEL_PADDING = 12;
+const LABEL_HEIGHT = 20;
+const MAX_LABEL_WIDTH = 180;
+
+export const MARKER_DIAMETERS: Record<MapMarkerKind, number> = {
+  tracker: 40,
+  prediction: 24,
+  target: 36,
+  phone: 36,
+  groundStation: 36,
+  pad: 18,
+};
+/** Most important first: it is labelled first and drawn on top. */
+const MARKER_PRIORITY = Object.keys(MARKER_DIAMETERS);
+const RING_ORIGIN_PRIORITY: MapMarkerKind[] = ['phone', 'groundStation', 'pad'];
+
+export interface PlacedMarker extends MapMarker {
+  point: ScreenPoint;
+  frame: Rectangle;
+  /** The search radius in points; 0 without one. */
+  circleRadius: number;
+}
+
+export interface PlacedLabel {
+  key: string;
+  text: string;
+  frame: Rectangle;
+  /** Null on a range ring's label. */
+  marker: MapMarker | null;
+}
+
+export type GridMapContent = Pick<
+  MapViewProps,
+  'markers' | 'trail' | 'predictedPath' | 'region' | 'padding' | 'units'
+>;
+
+export const getUncoveredArea = (
+  {width, height}: Size,
+  {top, bottom}: MapViewProps['padding'],
+): Rectangle => ({x: 0, y: top, width, height: height - top - bottom});
+
+export const getCenter = ({x, y, width, height}: Rectangle): ScreenPoint => ({
+  x: x + width / 2,
+  y: y + height / 2,
+});
+
+const estimateLabelSize = (text: string, fontScale: number): Size => ({
+  width: Math.min(
+    text.length * CHARACTER_WIDTH * fontScale + LABEL_PADDING,
+    MAX_LABEL_WIDTH,
+  ),
+  height: LABEL_HEIGHT * fontScale,
+});
+
+const createGridPath = (anchor: ScreenPoint, spacing: number, size: Size) =>
+  [
+    ...range(anchor.x % spacing, size.width, spacing).map(
+      x => `M${round(x, 1)} 0V${size.height}`,
+    ),
+    ...range(anchor.y % spacing, size.height, spacing).map(
+      y => `M0 ${round(y, 1)}H${size.width}`,
+    ),
+  ].join('');
+
+const placeMarkers = (
+  {markers, region}: GridMapContent,
+  project: Projection,
+): PlacedMarker[] =>
+  sortBy(markers, ({kind}) => MARKER_PRIORITY.indexOf(kind)).map(marker => {
+    const point = project(marker.position);
+    const diameter = MARKER_DIAMETERS[marker.kind];
+    return {
+      ...marker,
+      point,
+      frame: createCenteredRectangle(point, {
+        width: diameter,
+        height: diameter,
+      }),
+      circleRadius: (marker.radiusM ?? 0) / region.metersPerPoint,
+    };
+  });
+
+/** Outside the search circle if there is room, else beside the marker, else a row further out. */
+const requestMarkerLabel = (marker: PlacedMarker, fontScale: number) => {
+  const size = estimateLabelSize(marker.label, fontScale);
+  const radius = marker.frame.width / 2;
+  return {
+    key: marker.id,
+    text: marker.label,
+    marker,
+    candidates: [
+      Math.max(marker.circleRadius, radius),
+      radius,
+      radius + size.height,
+    ].flatMap(distance => getFramesAround(marker.point, distance, size)),
+  };
+};
+
+/** Everything that GridMap draws, in points. */
+export const layOutGridMap = (
+  content: GridMapContent,
+  size: Size,
+  fontScale: number,
+) => {
+  const {region, units} = content;
+  const {center, metersPerPoint} = region;
+  const area = getUncoveredArea(size, content.padding);
+  const project = createProjection(region, getCenter(area));
+  const markers = placeMarkers(content, project);
+  const visibleMarkers = markers.filter(({frame}) =>
+    areOverlapping(frame, {x: 0, y: 0, ...size}),
+  );
+
+  const ringOrigin = RING_ORIGIN_PRIORITY.map(kind =>
+    markers.find(marker => marker.kind === kind),
+  ).find(marker => marker !== undefined);
+  const rings = (
+    ringOrigin
+      ? getRangeRings(
+          ringOrigin.position,
+          region,
+          (Math.hypot(size.width, 2 * size.height - area.height) / 2) *
+            metersPerPoint,
+          getRoundLength(MIN_RING_SPACING * metersPerPoint, units),
+        )
+      : []
+  ).map(({label, arc}) => ({label, points: arc.map(project)}));
+
+  const legendFrame = {
+    x: 0,
+    y: area.y + area.height - LEGEND_SIZE.height,
+    ...LEGEND_SIZE,
+  };
+  const labels: PlacedLabel[] = placeLabels(
+    [
+      ...visibleMarkers.map(marker => requestMarkerLabel(marker, fontScale)),
+      ...rings.map(({label, points}) => ({
+        key: `ring-${label}`,
+        text: label,
+        marker: null,
+        candidates: points.map(point =>
+          createCenteredRectangle(point, estimateLabelSize(label, fontScale)),
+        ),
+      })),
+    ],
+    [legendFrame, ...visibleMarkers.map(({frame}) => frame)],
+    area,
+  );
+
+  const cell = getRoundLength(MIN_GRID_SPACING * metersPerPoint, units);
+  const cellWidth = cell.lengthM / metersPerPoint;
+  const gridAnchor = {lat: round(center.lat, 1), lon: round(center.lon, 1)};
+  return {
+    gridPath: createGridPath(project(gridAnchor), cellWidth, size),
+    ringPath: rings
+      .map(({points}) => createPolylinePath(points, size))
+      .join(''),
+    trailPath: createPolylinePath(content.trail.map(project), size),
+    predictedPath: createPolylinePath(content.predictedPath.map(project), size),
+    circles: markers.filter(({circleRadius}) => circleRadius > 0),
+    markers: visibleMarkers,
+    labels,
+    legendFrame,
+    scaleBar: {width: cellWidth, label: cell.formatMultiple(cell.lengthM)},
+  };
+};
+
+export type GridMapLayout = ReturnType<typeof layOutGridMap>;
