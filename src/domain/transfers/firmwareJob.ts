@@ -22,3 +22,6 @@ export const isJobRunning = ({status}: FirmwareJob): boolean =>
 
 export const isJobStopped = ({status}: FirmwareJob): boolean =>
   status.state === 'interrupted' || status.state === 'failed';
+
+export const isJobConfirmed = ({status, toBuild}: FirmwareJob): boolean =>
+  status.state === 'done' && status.reportedBuild === toBuild;
