@@ -44,3 +44,6 @@ export const DEFAULT_DEPLOYMENT_CONFIG: DeploymentConfig = {
   abortTiltDeg: 90,
   abortWindowS: 2,
 };
+
+export const getUsedChannelIndexes = ({channels}: DeploymentConfig): number[] =>
+  channels.filter(({trigger}) => trigger !== 'off').map(({index}) => index);

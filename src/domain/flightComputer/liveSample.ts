@@ -29,3 +29,37 @@ export interface LiveFlightSample {
   /** Sequence number of the last arm or disarm command executed; null if none since power-on. */
   lastArmingSequence: number | null;
 }
+
+export interface TimedSample {
+  sample: LiveFlightSample;
+  /** Monotonic time at which the device took the sample: arrival minus delivery delay. */
+  sampledAtMs: number;
+}
+
+/** The part of a sample whose changes are never coalesced. */
+export type ArmingReport = Pick<LiveFlightSample, 'channels' | 'phase'>;
+
+export const SAMPLE_FRESHNESS_MS = 3000;
+export const MAX_UPRIGHT_TILT_DEG = 20;
+
+export const isSampleFresh = (
+  {sampledAtMs}: TimedSample,
+  nowMs: number,
+): boolean => nowMs - sampledAtMs < SAMPLE_FRESHNESS_MS;
+
+export const getArmedIndexes = (channels: PyroChannelState[]): number[] =>
+  channels.filter(({armed}) => armed).map(({index}) => index);
+
+export const isSameArmingReport = (
+  first: ArmingReport,
+  second: ArmingReport,
+): boolean =>
+  first.phase === second.phase &&
+  first.channels.every((channel, listIndex) => {
+    const other = second.channels[listIndex];
+    return (
+      channel.armed === other?.armed &&
+      channel.continuity === other.continuity &&
+      channel.fired === other.fired
+    );
+  });

@@ -1,0 +1,128 @@
+import isEqual from 'lodash/isEqual';
+import {useState} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  AppText,
+  ButtonRow,
+  ConfirmDialog,
+  Icon,
+  PillButton,
+  useChangeAnnouncement,
+} from '../../../components';
+import {selectArmingAlerts} from '../../../core/flightComputer/arming.selectors';
+import {
+  ARMING_ALERT_TITLES,
+  type ArmingAlert,
+  isDisarmAlert,
+} from '../../../domain/flightComputer/armingAlerts';
+import {formatChannelList} from '../../../domain/flightComputer/formatChannelList';
+import {useAppSelector} from '../../../hooks/storeHooks';
+import {useServices} from '../../../hooks/useServices';
+import {createThemedStyles, MAX_COLUMN_WIDTH, SPACING} from '../../../theme';
+
+const MAX_HEIGHT_FRACTION = 0.4;
+
+const describeAlert = ({
+  kind,
+  deviceName,
+  channelIndexes,
+  failureMessage,
+}: ArmingAlert): string => {
+  const channels = formatChannelList(channelIndexes);
+  const summary =
+    kind === 'stillArmed'
+      ? `${deviceName} still reports ${channels} armed. Disarm again, or switch it off.`
+      : `${deviceName} has not confirmed Disarm on ${channels}.`;
+  return failureMessage === null ? summary : `${summary} ${failureMessage}`;
+};
+
+const DisarmAlert = ({alert}: {alert: ArmingAlert}) => {
+  const styles = useStyles();
+  const {arming} = useServices().flightComputer;
+  const [isAsking, setIsAsking] = useState(false);
+  const {deviceId, deviceName, kind, channelIndexes} = alert;
+  const title = ARMING_ALERT_TITLES[kind];
+  useChangeAnnouncement(title, {announceOnMount: true});
+  const isSilent = kind === 'treatAsArmed';
+  return (
+    <View style={styles.alert}>
+      <View accessible role="alert" style={styles.message}>
+        <Icon name="alert-octagon" size={28} color="onDangerFill" />
+        <View style={styles.text}>
+          <AppText variant="heading" color="onDangerFill">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="onDangerFill">
+            {describeAlert(alert)}
+          </AppText>
+        </View>
+      </View>
+      <ButtonRow>
+        {isSilent ? (
+          <PillButton
+            label="I switched it off"
+            variant="outline"
+            onPress={() => setIsAsking(true)}
+          />
+        ) : (
+          <PillButton
+            label="Disarm again"
+            variant="outline"
+            onPress={() => arming.disarmChannels(deviceId, channelIndexes)}
+          />
+        )}
+      </ButtonRow>
+      <ConfirmDialog
+        isVisible={isAsking && isSilent}
+        icon="power"
+        title={`Is ${deviceName} switched off?`}
+        message="Its charges stay live for as long as it has power. The alert returns if the device is heard again and is still armed."
+        confirmLabel="It is off"
+        onConfirm={() => arming.acknowledgeSwitchOff(deviceId)}
+        onCancel={() => setIsAsking(false)}
+      />
+    </View>
+  );
+};
+
+/** The danger alert of every unconfirmed Disarm. It sits below the navigator, so that every screen shows it. */
+export const DisarmAlertBanner = () => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const alerts = useAppSelector(
+    state => selectArmingAlerts(state).filter(isDisarmAlert),
+    isEqual,
+  );
+  if (alerts.length === 0) {
+    return null;
+  }
+  return (
+    <View
+      style={[
+        styles.banner,
+        {paddingBottom: Math.max(insets.bottom, SPACING.md)},
+      ]}>
+      <ScrollView style={{maxHeight: height * MAX_HEIGHT_FRACTION}}>
+        {alerts.map(alert => (
+          <DisarmAlert key={alert.deviceId} alert={alert} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({colors}) => ({
+  banner: {backgroundColor: colors.dangerFill},
+  alert: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  message: {flexDirection: 'row', gap: SPACING.md},
+  text: {flex: 1},
+}));
