@@ -1,0 +1,259 @@
+import {isAirborne} from '../flightPhase';
+import {
+  getPacketFix,
+  isReachable,
+  isRepeatedOrLate,
+  isSamePosition,
+} from './fixFilter';
+import {advanceFlight, isLiftoff, startFlight} from './flightProgress';
+import {
+  classifyMotion,
+  getLevelDurationMs,
+  type Motion,
+  updateMotion,
+} from './motion';
+import {predictLanding, updateDriftWindow} from './predictLanding';
+import {
+  getHeightM,
+  type HeightReference,
+  type ReceivedPacket,
+  type Track,
+  type TrackFix,
+  type TrackPoint,
+} from './track';
+import {EMPTY_TRAIL, extendTrail, type SpacedTrail} from './trail';
+
+/** A fix after a silence this long belongs to another launch day. */
+export const MAX_TRACK_SILENCE_MS = 6 * 60 * 60 * 1000;
+/** A brisk walk. */
+const MAX_RESTING_SPEED_MPS = 2;
+/** Longer than a rocket is level at apogee. */
+const MIN_REST_MS = 1000;
+/** Enough for the slowest descent to be confirmed at 10 packets a second. */
+const MAX_LAUNCH_PACKET_COUNT = 128;
+
+/** A track with the working values of its rules. It is plain JSON data of bounded size. */
+export interface TrackState extends Track, SpacedTrail {
+  lastPacket: ReceivedPacket | null;
+  /** The packet that brought `lastFix`. */
+  lastFixPacket: ReceivedPacket | null;
+  /** A packet with an unreachable fix. It is used when the next fix agrees with it. */
+  heldPacket: ReceivedPacket | null;
+  motion: Motion | null;
+  restingFix: TrackFix | null;
+  /** The packets that open a new track if `motion` turns out to be a liftoff. */
+  launchPackets: ReceivedPacket[];
+  driftFixes: TrackFix[];
+}
+
+export const EMPTY_TRACK: TrackState = {
+  ...EMPTY_TRAIL,
+  phase: 'pad',
+  lastFix: null,
+  flight: null,
+  heightReference: null,
+  prediction: null,
+  lastPacket: null,
+  lastFixPacket: null,
+  heldPacket: null,
+  motion: null,
+  restingFix: null,
+  launchPackets: [],
+  driftFixes: [],
+};
+
+export type TrackUpdate =
+  /** `points` holds the fixes that the packet added: none, its own, or a held one and its own. */
+  | {type: 'continued'; track: TrackState; points: TrackPoint[]}
+  /** The packet belongs to the next track, which starts from EMPTY_TRACK with `nextPackets`. */
+  | {type: 'ended'; nextPackets: ReceivedPacket[]};
+
+/** A 2D fix has no altitude of its own. */
+const getUsableFix = (
+  track: TrackState,
+  {packet}: ReceivedPacket,
+): TrackFix | null => {
+  const fix = getPacketFix(packet);
+  return fix && packet.fix === '2d' && track.lastFix
+    ? {...fix, altitudeM: track.lastFix.altitudeM}
+    : fix;
+};
+
+/** A receiver that has lost lock in flight can repeat its last position under new fix times. */
+const isFrozen = ({phase, lastFix}: TrackState, fix: TrackFix): boolean =>
+  isAirborne(phase) &&
+  lastFix !== null &&
+  isSamePosition(lastFix, fix) &&
+  (phase === 'ascent' || classifyMotion(fix) !== 'level');
+
+const isResting = (motion: Motion, restingFix: TrackFix | null): boolean =>
+  motion.kind === 'level' &&
+  motion.lastFix.horizontalSpeedMps <= MAX_RESTING_SPEED_MPS &&
+  (restingFix === null || getLevelDurationMs(motion) >= MIN_REST_MS);
+
+const getHeightReference = (
+  pad: TrackFix | null,
+  previous: HeightReference | null,
+  {groundStationAltitudeM}: ReceivedPacket,
+): HeightReference | null => {
+  if (pad) {
+    return {source: 'pad', altitudeM: pad.altitudeM};
+  }
+  if (previous?.source === 'groundStation') {
+    return previous;
+  }
+  return groundStationAltitudeM === null
+    ? null
+    : {source: 'groundStation', altitudeM: groundStationAltitudeM};
+};
+
+/** Keeps the packet of the resting fix, then those of the current motion. */
+const updateLaunchPackets = (
+  {launchPackets, restingFix}: TrackState,
+  motion: Motion,
+  received: ReceivedPacket,
+): ReceivedPacket[] => {
+  const isVertical = motion.kind === 'climbing' || motion.kind === 'descending';
+  const keptPackets = launchPackets.filter(
+    ({packet: {fixTimeMs}}) =>
+      fixTimeMs === restingFix?.timeMs ||
+      (isVertical && (fixTimeMs ?? 0) >= motion.firstFix.timeMs),
+  );
+  return [...keptPackets.slice(0, MAX_LAUNCH_PACKET_COUNT), received];
+};
+
+/** Applies the flight rules to a 3D fix. Returns the packets of the next track at a second liftoff. */
+const applyFlightRules = (
+  previous: TrackState,
+  fix: TrackFix,
+  received: ReceivedPacket,
+): TrackState | ReceivedPacket[] => {
+  const motion = updateMotion(previous.motion, fix);
+  const restingFix = isResting(motion, previous.restingFix)
+    ? fix
+    : previous.restingFix;
+  let track = {...previous, motion, restingFix};
+  track.launchPackets = updateLaunchPackets(track, motion, received);
+
+  if (isLiftoff(track.phase, track.flight, motion, restingFix)) {
+    if (track.flight) {
+      return track.launchPackets;
+    }
+    const progress = startFlight(motion, restingFix);
+    const start = extendTrail(
+      EMPTY_TRAIL,
+      progress.flight.pad ?? motion.firstFix,
+    );
+    track = {
+      ...track,
+      ...progress,
+      ...extendTrail(start, motion.firstFix),
+      restingFix: null,
+    };
+  }
+  const {flight, phase} = track;
+  const pad = flight ? flight.pad : restingFix;
+  track.heightReference = getHeightReference(
+    pad,
+    track.heightReference,
+    received,
+  );
+  if (flight === null) {
+    return track;
+  }
+  const heightM = getHeightM(track, fix);
+  const progress = advanceFlight({phase, flight}, motion, heightM);
+  if (progress.phase !== 'descent') {
+    return {...track, ...progress, driftFixes: [], prediction: null};
+  }
+  const driftFixes = updateDriftWindow(track.driftFixes, fix);
+  const prediction =
+    heightM === null ? null : predictLanding(driftFixes, heightM);
+  return {
+    ...track,
+    ...progress,
+    driftFixes,
+    prediction: prediction ?? track.prediction,
+  };
+};
+
+const isAnotherLaunchDay = (
+  {lastFix, lastFixPacket}: TrackState,
+  fix: TrackFix,
+  {receivedAt}: ReceivedPacket,
+): boolean =>
+  lastFix !== null &&
+  lastFixPacket !== null &&
+  // Both clocks must agree, because either can jump.
+  Math.min(fix.timeMs - lastFix.timeMs, receivedAt - lastFixPacket.receivedAt) >
+    MAX_TRACK_SILENCE_MS;
+
+const acceptPackets = (
+  previous: TrackState,
+  packets: ReceivedPacket[],
+): TrackUpdate => {
+  let track = previous;
+  const points: TrackPoint[] = [];
+  for (const [index, received] of packets.entries()) {
+    const fix = getUsableFix(track, received);
+    if (fix === null) {
+      continue;
+    }
+    if (isAnotherLaunchDay(track, fix, received)) {
+      return {type: 'ended', nextPackets: packets.slice(index)};
+    }
+    const result =
+      received.packet.fix === '3d'
+        ? applyFlightRules(track, fix, received)
+        : track;
+    if (Array.isArray(result)) {
+      return {
+        type: 'ended',
+        nextPackets: [...result, ...packets.slice(index + 1)],
+      };
+    }
+    track = {
+      ...result,
+      ...(result.phase === 'landed' ? null : extendTrail(result, fix)),
+      lastFix: fix,
+      lastFixPacket: received,
+      heldPacket: null,
+    };
+    const {phase, prediction} = track;
+    points.push({...fix, phase, heightM: getHeightM(track, fix), prediction});
+  }
+  return {type: 'continued', track, points};
+};
+
+/** The one step function behind live tracking, restore and import. */
+export const updateTrack = (
+  previous: TrackState,
+  received: ReceivedPacket,
+): TrackUpdate => {
+  const track = {...previous, lastPacket: received};
+  const {lastFix, heldPacket} = track;
+  const fix = getUsableFix(track, received);
+  if (
+    fix === null ||
+    (lastFix && isRepeatedOrLate(lastFix, fix)) ||
+    isFrozen(track, fix)
+  ) {
+    return {type: 'continued', track, points: []};
+  }
+  if (lastFix === null || isReachable(lastFix, fix)) {
+    return acceptPackets(track, [received]);
+  }
+  const heldFix = heldPacket && getUsableFix(track, heldPacket);
+  return heldPacket && heldFix && isReachable(heldFix, fix)
+    ? acceptPackets(track, [heldPacket, received])
+    : {type: 'continued', track: {...track, heldPacket: received}, points: []};
+};
+
+/** Adds a packet that is known to belong to this track. */
+export const continueTrack = (
+  track: TrackState,
+  received: ReceivedPacket,
+): TrackState => {
+  const update = updateTrack(track, received);
+  return update.type === 'continued' ? update.track : track;
+};

@@ -1,0 +1,14 @@
+import type {CsvHeader} from './CsvHeader';
+import type {CsvRow} from './CsvRow';
+
+export interface CsvRowReader<Result> {
+  /** Called once per data row. The row object is reused, so it must not be kept. */
+  readRow(row: CsvRow): void;
+  finish(): Result;
+}
+
+/** A table layout, recognized by the column names in its header. */
+export interface CsvFormat<Result> {
+  requiredColumns: string[];
+  createReader(header: CsvHeader): CsvRowReader<Result>;
+}

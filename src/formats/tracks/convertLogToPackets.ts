@@ -1,0 +1,69 @@
+import clamp from 'lodash/clamp';
+import {getDistanceM} from '../../domain/geo';
+import type {ReceivedPacket} from '../../domain/tracking/track';
+import type {TrackerLog, TrackerLogRow} from './trackerLog';
+
+/** The ranges of a packet's fields. */
+const MAX_SPEED_MPS = 3000;
+const MAX_BATTERY_V = 30;
+const MAX_SATELLITE_COUNT = 255;
+const SEQUENCE_RANGE = 2 ** 16;
+const TRANSMIT_INTERVAL_MS = 1000;
+
+const deriveSpeeds = (previous: TrackerLogRow | null, row: TrackerLogRow) => {
+  const elapsedS = previous ? (row.timeMs - previous.timeMs) / 1000 : 0;
+  return previous && elapsedS > 0 && row.fix !== 'none'
+    ? {
+        verticalMps: (row.altitudeM - previous.altitudeM) / elapsedS,
+        horizontalMps: getDistanceM(previous, row) / elapsedS,
+      }
+    : {verticalMps: 0, horizontalMps: 0};
+};
+
+/** Yields one packet per row, without radio figures. Speeds that the log lacks come from its positions. */
+export function* convertLogToPackets(
+  {rows}: TrackerLog,
+  trackerSerial: number,
+): Generator<ReceivedPacket & {row: TrackerLogRow}> {
+  let previous: TrackerLogRow | null = null;
+  for (const [index, row] of rows.entries()) {
+    const hasSpeeds =
+      row.verticalSpeedMps !== null && row.horizontalSpeedMps !== null;
+    const {verticalMps, horizontalMps} = deriveSpeeds(
+      hasSpeeds ? null : previous,
+      row,
+    );
+    previous = row.fix === 'none' ? previous : row;
+    yield {
+      row,
+      receivedAt: row.timeMs,
+      fixAgeMs: 0,
+      groundStationAltitudeM: row.groundStation?.altitudeM ?? null,
+      packet: {
+        trackerSerial,
+        sequence: index % SEQUENCE_RANGE,
+        transmitIntervalMs: TRANSMIT_INTERVAL_MS,
+        fixTimeMs: row.timeMs,
+        lat: row.lat,
+        lon: row.lon,
+        altitudeM: row.altitudeM,
+        verticalSpeedMps: clamp(
+          row.verticalSpeedMps ?? verticalMps,
+          -MAX_SPEED_MPS,
+          MAX_SPEED_MPS,
+        ),
+        horizontalSpeedMps: clamp(
+          row.horizontalSpeedMps ?? horizontalMps,
+          0,
+          MAX_SPEED_MPS,
+        ),
+        fix: row.fix,
+        satelliteCount: clamp(row.satelliteCount, 0, MAX_SATELLITE_COUNT),
+        batteryV: clamp(row.batteryV ?? 0, 0, MAX_BATTERY_V),
+        isRelayed: false,
+        isSimulated: false,
+        radio: null,
+      },
+    };
+  }
+}

@@ -1,0 +1,31 @@
+import clamp from 'lodash/clamp';
+import {selectDeviceStatus} from '../../core/devices/devices.selectors';
+import {selectCurrentStationFix} from '../../core/recovery/origin.selectors';
+import type {ReceivedPacket} from '../../domain/tracking/track';
+import type {TrackerPacket} from '../../domain/tracking/trackerPacket';
+import {MAX_FIX_AGE_MS} from '../../formats/tracks/trackFile';
+import type {ServiceContext} from '../ServiceContext';
+
+/** Adds what the delivering device last reported. `receivedAtMs` is monotonic. */
+export const describeReception = (
+  {store, clock}: ServiceContext,
+  deviceId: string,
+  packet: TrackerPacket,
+  receivedAtMs: number,
+): ReceivedPacket => {
+  const state = store.getState();
+  const status = selectDeviceStatus(state, deviceId);
+  const fixAgeMs =
+    status?.gpsTimeMs && packet.fixTimeMs
+      ? status.gpsTimeMs +
+        (receivedAtMs - status.receivedAtMs) -
+        packet.fixTimeMs
+      : 0;
+  return {
+    packet,
+    receivedAt: clock.getWallTimeMs(),
+    fixAgeMs: clamp(fixAgeMs, 0, MAX_FIX_AGE_MS),
+    groundStationAltitudeM:
+      selectCurrentStationFix(state, deviceId, receivedAtMs)?.altitudeM ?? null,
+  };
+};
