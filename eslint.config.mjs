@@ -33,7 +33,7 @@ const getAllowedUpwardImports = (layer, upperLayer) => {
     return ['./routes.ts'];
   }
   if (upperLayer === 'components' && layer === 'platform') {
-    return ['./map/MapViewProps.ts'];
+    return ['./map/MapViewProps.ts', './map/MarkerSymbol.tsx'];
   }
   return [];
 };

@@ -2,6 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {PointerTargetKind} from '../domain/recovery/pointerTargets';
 
 interface DeviceParams {
   deviceId: string;
@@ -23,10 +24,10 @@ export type RouteParams = {
 
   /** The page of a tracker or a ground station. A tracker heard only by radio need not be saved. */
   Tracker: DeviceParams;
-  Pointer: TrackerParams;
+  Pointer: {trackerSerial?: number; target?: PointerTargetKind} | undefined;
   Map: TrackerParams;
   SharePosition: TrackerParams;
-  EnterTarget: undefined;
+  EnterTarget: TrackerParams;
 
   /** `deviceId` is the ground station. */
   ChannelList: DeviceParams;

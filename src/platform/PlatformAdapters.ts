@@ -23,7 +23,6 @@ export interface SystemClock {
 export interface AppLifecycle {
   /** Reports the current state and every change. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
-  hideLaunchScreen(): void;
 }
 
 export type PermissionName = 'bluetooth' | 'location' | 'notifications';

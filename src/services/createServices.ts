@@ -50,7 +50,7 @@ export const createServices = (adapters: PlatformAdapters) => {
   const radio = createRadioServices(context, tracking);
   const flights = createFlightServices(context, tracking);
   const transfers = createTransferServices(context, flights, flightComputer);
-  const voice = createVoiceServices(context);
+  const voice = createVoiceServices(context, recovery);
   const background = createBackgroundServices(context, recovery);
 
   // Bluetooth starts last, so that every service sees the first connection.
@@ -69,10 +69,19 @@ export const createServices = (adapters: PlatformAdapters) => {
   ];
   let isStopped = false;
   const ready = rehydration.then(async () => {
+    // One service's failure must not keep the others from tracking a flight.
+    const errors: unknown[] = [];
     for (const service of startOrder) {
-      if (!isStopped) {
-        await service.start();
+      try {
+        if (!isStopped) {
+          await service.start();
+        }
+      } catch (error) {
+        errors.push(error);
       }
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   });
 

@@ -13,13 +13,17 @@ export const BATTERY_TYPES: Record<
 
 /**
  * Returns the battery type to judge `batteryV` against, or null when the
- * voltage is above one cell's range and the user has not chosen a type.
+ * voltage is above one cell's range and the user has chosen no other type.
  */
 export const resolveBatteryType = (
   batteryV: number,
   chosenType: BatteryType | null,
-): BatteryType | null =>
-  chosenType ?? (batteryV <= MAX_ONE_CELL_V ? 'oneCell' : null);
+): BatteryType | null => {
+  const batteryType = chosenType ?? 'oneCell';
+  return batteryType === 'oneCell' && batteryV > MAX_ONE_CELL_V
+    ? null
+    : batteryType;
+};
 
 export type BatteryLevel = 'sufficient' | 'low' | 'typeUnknown';
 

@@ -39,7 +39,7 @@ export interface Device extends DeviceIdentity {
   bluetoothId: string;
   /** Unix time in milliseconds. */
   lastSeenAt: number;
-  lastRssi: number | null;
+  lastRssi: number;
   /** Null until the user chooses one for a device that reads above one cell's voltage. */
   batteryType: BatteryType | null;
   /** False after the user chose Disconnect, until the user connects again. */
@@ -50,3 +50,17 @@ export const getDeviceId = ({
   kind,
   serial,
 }: Pick<DeviceIdentity, 'kind' | 'serial'>): string => `${kind}-${serial}`;
+
+/** For example "Tracker · New · #2210". Serial 0 is left out. */
+export const describeDevice = ({
+  kind,
+  generation,
+  serial,
+}: Pick<DeviceIdentity, 'kind' | 'generation' | 'serial'>): string =>
+  [
+    DEVICE_KIND_LABELS[kind],
+    GENERATION_LABELS[generation],
+    serial && `#${serial}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');

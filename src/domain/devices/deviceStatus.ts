@@ -15,3 +15,6 @@ export interface DeviceStatus {
   /** A ground station's own latest fix, which can be old; null on other kinds. */
   fix: GroundStationFix | null;
 }
+
+/** A status is old once two in a row are missing. */
+export const STATUS_STALE_AFTER_MS = 5000;

@@ -12,11 +12,27 @@ export interface NearbyDevice extends Pick<
   savedDeviceId: string | null;
 }
 
-/** Saved devices first, then by signal strength. */
-export const rankNearbyDevices = <Nearby extends NearbyDevice>(
-  devices: Nearby[],
-): Nearby[] =>
-  sortBy(devices, [
+export interface ScanResult extends NearbyDevice {
+  /** False when the device has stopped advertising; `rssiDbm` is then old. */
+  isAdvertising: boolean;
+}
+
+/**
+ * Updates the listed results in place and appends the new ones: saved devices
+ * first, then by signal strength. A listed row never changes its index, so
+ * that it cannot move under the user's finger.
+ */
+export const mergeScanResults = (
+  listedResults: ScanResult[],
+  currentResults: ScanResult[],
+): ScanResult[] =>
+  sortBy(currentResults, [
+    ({bluetoothId}) => {
+      const index = listedResults.findIndex(
+        listed => listed.bluetoothId === bluetoothId,
+      );
+      return index === -1 ? listedResults.length : index;
+    },
     ({savedDeviceId}) => savedDeviceId === null,
     ({rssiDbm}) => -rssiDbm,
   ]);

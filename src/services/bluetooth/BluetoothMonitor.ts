@@ -49,8 +49,9 @@ export class BluetoothMonitor {
     this.stopWatchingAdapter?.();
   }
 
-  /** Shows the system prompt unless the permission is already granted. */
-  async requestPermission(): Promise<void> {
+  /** Checks again, and shows the system prompt unless the permission is granted. */
+  async requestAccess(): Promise<void> {
+    await this.recheckAvailability();
     if (this.permission !== 'granted') {
       this.setPermission(
         await this.adapters.permissions.requestPermission('bluetooth'),
@@ -59,7 +60,7 @@ export class BluetoothMonitor {
   }
 
   /** The user can have changed the permission or location services in the system settings. */
-  async recheckAvailability(): Promise<void> {
+  private async recheckAvailability(): Promise<void> {
     const status = await this.adapters.permissions.checkPermission('bluetooth');
     this.isLocationOff = false;
     // Android reports a refused permission as undetermined.

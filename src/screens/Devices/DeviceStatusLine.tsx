@@ -1,0 +1,100 @@
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {AppText, Icon, StatusPill} from '../../components';
+import {selectFirmwareNotice} from '../../core/transfers/transfers.selectors';
+import {getBatteryLevel} from '../../domain/devices/battery';
+import type {Device} from '../../domain/devices/device';
+import {formatVoltage} from '../../domain/format';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {SPACING} from '../../theme';
+import {ConnectionPill} from '../shared/devices/ConnectionPill';
+import {ArmedStatusPill} from '../shared/flightComputer/ArmedStatusPill';
+import {selectDeviceContact} from './selectDeviceContact';
+
+const FIRMWARE_PILLS = {
+  available: {tone: 'info', icon: 'update', label: 'Update available'},
+  updating: {tone: 'caution', icon: 'update', label: 'Updating'},
+  interrupted: {tone: 'danger', icon: 'alert', label: 'Update interrupted'},
+} as const;
+
+const BatteryVoltage = ({
+  device,
+  batteryV,
+}: {
+  device: Device;
+  batteryV: number;
+}) => {
+  const {text} = formatVoltage(batteryV);
+  if (getBatteryLevel(batteryV, device.batteryType) === 'low') {
+    return (
+      <StatusPill
+        tone="caution"
+        icon="battery-alert"
+        label={`Low ${text}`}
+        announcement={`${device.name} battery low`}
+      />
+    );
+  }
+  return (
+    <View style={styles.battery}>
+      <Icon name="battery" size={16} color="textSecondary" />
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        aria-label={`Battery ${text}`}>
+        {text}
+      </AppText>
+    </View>
+  );
+};
+
+export const DeviceStatusLine = ({device}: {device: Device}) => {
+  const {path, batteryV, lastSeenText} = useAppSelector(
+    state => selectDeviceContact(state, device),
+    shallowEqual,
+  );
+  const firmwareNotice = useAppSelector(state =>
+    selectFirmwareNotice(state, device.id),
+  );
+
+  return (
+    <View style={styles.line}>
+      {path === 'bluetooth' && <ConnectionPill deviceId={device.id} />}
+      {path === 'radio' && (
+        <StatusPill
+          tone="good"
+          icon="access-point"
+          label="Via ground station"
+        />
+      )}
+      {path === 'none' && (
+        <StatusPill
+          tone="unknown"
+          icon="bluetooth-off"
+          label={lastSeenText}
+          announcement={`${device.name} is not connected`}
+        />
+      )}
+      {batteryV !== null && (
+        <BatteryVoltage device={device} batteryV={batteryV} />
+      )}
+      {device.kind === 'flightComputer' && (
+        <ArmedStatusPill deviceId={device.id} />
+      )}
+      {firmwareNotice !== null && (
+        <StatusPill {...FIRMWARE_PILLS[firmwareNotice]} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  battery: {flexDirection: 'row', alignItems: 'center'},
+});

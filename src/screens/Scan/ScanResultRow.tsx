@@ -1,0 +1,139 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Icon,
+  IconAvatar,
+  type IconName,
+  ListRow,
+  showToast,
+  StatusPill,
+} from '../../components';
+import {selectConnectedDevices} from '../../core/devices/devices.selectors';
+import {type Device, describeDevice} from '../../domain/devices/device';
+import type {ScanResult} from '../../domain/devices/nearbyDevice';
+import {formatQuantity} from '../../domain/format';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {useServices} from '../../hooks/useServices';
+import {getUserMessage} from '../../utils/errors';
+import {DEVICE_KIND_ICONS} from '../shared/devices/deviceIcons';
+
+interface Props {
+  result: ScanResult;
+  onOpen: (device: Device) => void;
+}
+
+const getSignalIcon = (rssiDbm: number): IconName => {
+  if (rssiDbm >= -65) {
+    return 'signal-cellular-3';
+  }
+  return rssiDbm >= -80 ? 'signal-cellular-2' : 'signal-cellular-1';
+};
+
+const SignalStrength = ({rssiDbm}: {rssiDbm: number}) => (
+  <View style={styles.signal}>
+    <Icon name={getSignalIcon(rssiDbm)} color="action" />
+    <AppText variant="caption" color="textSecondary">
+      {formatQuantity(rssiDbm, 'dBm').text}
+    </AppText>
+  </View>
+);
+
+export const ScanResultRow = ({result, onOpen}: Props) => {
+  const {connections} = useServices();
+  const [attempt, setAttempt] = useState<'none' | 'running' | 'failed'>('none');
+  const connectedDevice = useAppSelector(state =>
+    selectConnectedDevices(state).find(
+      ({bluetoothId}) => bluetoothId === result.bluetoothId,
+    ),
+  );
+
+  const connectDevice = async () => {
+    setAttempt('running');
+    try {
+      const {identity} = await connections.connectDevice(result);
+      setAttempt('none');
+      showToast('good', `${identity.name} is in My devices`);
+    } catch (error) {
+      setAttempt('failed');
+      showToast(
+        'danger',
+        `Could not connect to ${result.name}`,
+        getUserMessage(error, 'Move closer and try again.'),
+      );
+    }
+  };
+
+  const renderStatus = () => {
+    if (connectedDevice) {
+      return (
+        <StatusPill plain tone="good" icon="check-circle" label="Connected" />
+      );
+    }
+    if (attempt === 'running') {
+      return (
+        <StatusPill
+          plain
+          tone="caution"
+          icon="bluetooth-audio"
+          label="Connecting"
+        />
+      );
+    }
+    if (attempt === 'failed') {
+      return (
+        <StatusPill
+          plain
+          tone="danger"
+          icon="alert-circle"
+          label="Failed. Tap to retry"
+        />
+      );
+    }
+    if (!result.isAdvertising) {
+      return (
+        <StatusPill
+          plain
+          tone="unknown"
+          icon="bluetooth-off"
+          label="Out of range"
+        />
+      );
+    }
+    return result.savedDeviceId === null ? (
+      <StatusPill
+        plain
+        tone="info"
+        icon="plus-circle-outline"
+        label="Tap to add"
+      />
+    ) : (
+      <StatusPill plain tone="info" icon="star" label="Yours. Tap to connect" />
+    );
+  };
+
+  const shownDevice = connectedDevice ?? result;
+  return (
+    <ListRow
+      title={shownDevice.name}
+      subtitle={describeDevice(shownDevice)}
+      left={<IconAvatar icon={DEVICE_KIND_ICONS[result.kind]} />}
+      right={
+        connectedDevice ? (
+          <Icon name="chevron-right" color="textSecondary" />
+        ) : (
+          result.isAdvertising && <SignalStrength rssiDbm={result.rssiDbm} />
+        )
+      }
+      onPress={() =>
+        connectedDevice ? onOpen(connectedDevice) : void connectDevice()
+      }>
+      <View style={styles.status}>{renderStatus()}</View>
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  signal: {alignItems: 'center', minWidth: 60},
+  status: {flexDirection: 'row'},
+});

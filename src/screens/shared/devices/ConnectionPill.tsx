@@ -1,0 +1,20 @@
+import {StatusPill} from '../../../components';
+import {selectConnectionState} from '../../../core/devices/devices.selectors';
+import {useAppSelector} from '../../../hooks/storeHooks';
+
+const PILLS = {
+  connected: {tone: 'good', icon: 'bluetooth-connect', label: 'Connected'},
+  connecting: {tone: 'caution', icon: 'bluetooth-audio', label: 'Connecting'},
+  disconnected: {
+    tone: 'unknown',
+    icon: 'bluetooth-off',
+    label: 'Not connected',
+  },
+} as const;
+
+export const ConnectionPill = ({deviceId}: {deviceId: string}) => {
+  const connectionState = useAppSelector(state =>
+    selectConnectionState(state, deviceId),
+  );
+  return <StatusPill {...PILLS[connectionState]} />;
+};
