@@ -1,7 +1,7 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {NavigationContainer} from '@react-navigation/native';
 import {type ComponentProps, useEffect, useMemo, useState} from 'react';
-import {StatusBar} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {
   initialWindowMetrics,
@@ -59,16 +59,20 @@ export const App = ({services, MapView}: AppDependencies) => {
         <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
           <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
             <StatusBar barStyle="light-content" />
-            {isReady && (
+            {isReady ? (
               <NavigationContainer
                 ref={navigationRef}
                 theme={navigationTheme}
-                documentTitle={{enabled: false}}
-                onReady={() =>
-                  services.adapters.appLifecycle.hideLaunchScreen()
-                }>
+                documentTitle={{enabled: false}}>
                 <AppNavigator />
               </NavigationContainer>
+            ) : (
+              <View
+                style={[
+                  StyleSheet.absoluteFill,
+                  {backgroundColor: theme.colors.header},
+                ]}
+              />
             )}
           </PaperProvider>
           <ToastHost />
