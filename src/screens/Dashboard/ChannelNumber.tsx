@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {AppText} from '../../../components';
-import {createThemedStyles, RADIUS} from '../../../theme';
+import {AppText} from '../../components';
+import {createThemedStyles, RADIUS} from '../../theme';
 
 export const ChannelNumber = ({index}: {index: number}) => (
   <View style={useStyles().disc}>

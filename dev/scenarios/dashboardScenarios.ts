@@ -1,0 +1,143 @@
+import {createScreenScenarios} from './flightComputerSetUp';
+import type {AppDriver} from './Scenario';
+
+const armChannels = async (app: AppDriver) => {
+  await app.press('Arm');
+  await app.press('Arm 2 channels');
+};
+
+export const dashboardScenarios = createScreenScenarios('Dashboard', [
+  {
+    name: 'dashboard',
+    description: 'A disarmed flight computer on the pad',
+    isMainScreen: true,
+    interactions: {
+      'arm-dialog': app => app.press('Arm'),
+      'disarm-dialog': app => app.press('Disarm'),
+      armed: armChannels,
+    },
+  },
+  {
+    name: 'dashboard-faults',
+    description:
+      'Tilted, with a low battery, an open channel and a charge on an unused one',
+    options: {batteryV: 3.55, armedIndexes: [2], continuityIndexes: [1, 3]},
+    prepare: ({accelerometer}) => accelerometer.setTilt(74),
+    interactions: {'arm-dialog': app => app.press('Arm')},
+  },
+  {
+    name: 'dashboard-arm-ignored',
+    description: 'The device acknowledges Arm and keeps reporting disarmed',
+    prepare: computer => (computer.armingFault = 'oldState'),
+    interactions: {
+      pending: armChannels,
+      unconfirmed: async app => {
+        await armChannels(app);
+        await app.waitForText('Arming was not confirmed');
+      },
+    },
+  },
+  {
+    name: 'dashboard-still-armed',
+    description: 'The device ignores Disarm',
+    options: {armedIndexes: [1, 2]},
+    prepare: async (computer, harness) => {
+      computer.armingFault = 'oldState';
+      harness.services.flightComputer.arming.disarmChannels(
+        computer.deviceId,
+        [1, 2],
+      );
+      await harness.advanceTime(3500);
+    },
+  },
+  {
+    name: 'dashboard-disarm-lost',
+    description: 'The link drops before Disarm is confirmed',
+    options: {armedIndexes: [1, 2]},
+    prepare: async (computer, harness) => {
+      harness.services.flightComputer.arming.disarmChannels(
+        computer.deviceId,
+        [1, 2],
+      );
+      computer.setInRange(false);
+      await harness.advanceTime(8000);
+    },
+    interactions: {'switched-off': app => app.press('I switched it off')},
+  },
+  {
+    name: 'dashboard-silent',
+    description: 'Connected, but the samples have stopped',
+    options: {armedIndexes: [1, 2]},
+    prepare: async (computer, harness) => {
+      computer.isSendingSamples = false;
+      await harness.advanceTime(12_000);
+    },
+    interactions: {'arm-dialog': app => app.press('Arm')},
+  },
+  {
+    name: 'dashboard-out-of-range',
+    description: 'An armed flight computer, seen from the flight line',
+    options: {armedIndexes: [1, 2]},
+    prepare: async (computer, harness) => {
+      computer.setInRange(false);
+      await harness.advanceTime(70_000);
+    },
+  },
+  {
+    name: 'dashboard-in-flight',
+    description: 'Descending after the apogee charge',
+    options: {armedIndexes: [1, 2]},
+    prepare: async (_computer, harness) => {
+      harness.simulation.launchRocket();
+      await harness.advanceTime(22_000);
+    },
+    interactions: {'disarm-dialog': app => app.press('Disarm')},
+  },
+  {
+    name: 'dashboard-extremes',
+    description: 'A long name, every trigger and the largest values',
+    isMainScreen: true,
+    options: {
+      name: 'Sustainer avionics bay backup',
+      serial: 4_000_000_123,
+      batteryV: 8.21,
+      deploymentConfig: {
+        channels: [
+          {index: 1, trigger: 'apogee', delayS: 1.5},
+          {
+            index: 2,
+            trigger: 'descentAltitude',
+            thresholdM: 30_000,
+            delayS: 12.5,
+          },
+          {
+            index: 3,
+            trigger: 'timeAfterEvent',
+            event: 'burnout',
+            delayS: 59.25,
+          },
+          {index: 4, trigger: 'burnout', delayS: 0},
+        ],
+        isAbortOnTiltEnabled: true,
+        abortTiltDeg: 90,
+        abortWindowS: 2,
+      },
+    },
+    prepare: async (computer, harness) => {
+      computer.sampleOverrides = {
+        phase: 'ascent',
+        altitudeM: 30_000,
+        tiltDeg: 179.9,
+        accelZG: -123.45,
+        accelAxialG: -123.45,
+        accelLateralG: 88.88,
+      };
+      await harness.advanceTime(500);
+    },
+  },
+  {
+    name: 'dashboard-recovery-mode',
+    description: 'After an interrupted firmware update',
+    options: {isInRecoveryMode: true},
+  },
+]);

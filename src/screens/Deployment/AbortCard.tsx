@@ -1,0 +1,60 @@
+import type {FormikErrors} from 'formik';
+import {AppText, Card, SwitchRow, TextField} from '../../components';
+import type {DeploymentFormValues} from '../../domain/flightComputer/deploymentForm';
+import {FieldRow} from './FieldRow';
+
+interface AbortCardProps {
+  values: DeploymentFormValues;
+  errors: FormikErrors<DeploymentFormValues>;
+  isDisabled: boolean;
+  onChange: (
+    field: keyof DeploymentFormValues,
+    value: string | boolean,
+  ) => void;
+}
+
+export const AbortCard = ({
+  values,
+  errors,
+  isDisabled,
+  onChange,
+}: AbortCardProps) => {
+  const renderField = (
+    field: 'abortTilt' | 'abortWindow',
+    label: string,
+    unit: string,
+  ) => (
+    <TextField
+      label={label}
+      unit={unit}
+      keyboardType="decimal-pad"
+      returnKeyType="done"
+      value={values[field]}
+      error={errors[field]}
+      disabled={isDisabled}
+      onChangeText={text => onChange(field, text)}
+    />
+  );
+  return (
+    <Card>
+      <SwitchRow
+        label="Abort on tilt"
+        description="Gets a parachute out if the rocket tips over just after liftoff"
+        value={values.isAbortOnTiltEnabled}
+        disabled={isDisabled}
+        onChange={isEnabled => onChange('isAbortOnTiltEnabled', isEnabled)}
+      />
+      {values.isAbortOnTiltEnabled && (
+        <FieldRow>
+          {renderField('abortTilt', 'Abort tilt', '°')}
+          {renderField('abortWindow', 'Time from liftoff', 's')}
+        </FieldRow>
+      )}
+      <AppText variant="caption" color="textSecondary">
+        {values.isAbortOnTiltEnabled
+          ? 'If the rocket leans past this tilt within this time, the apogee channels fire at once. Descent channels stay live. Channels that fire at burnout, or on a timer from liftoff or burnout, do not fire.'
+          : 'Every channel waits for its own trigger, however the rocket flies.'}
+      </AppText>
+    </Card>
+  );
+};
