@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
+import {estimateTextWidth, TEXT_VARIANTS} from '../../theme/typography';
 import {createPolylinePath} from './createPolylinePath';
 import {
   createProjection,
@@ -10,6 +11,7 @@ import {
 } from './mapProjection';
 import {getRangeRings, getRoundLength} from './mapScale';
 import type {MapMarker, MapMarkerKind, MapViewProps} from './MapViewProps';
+import {MARKER_SIZES} from './markerSizes';
 import {
   areOverlapping,
   createCenteredRectangle,
@@ -21,22 +23,12 @@ import {
 const MIN_GRID_SPACING = 48;
 const MIN_RING_SPACING = 100;
 const LEGEND_SIZE = {width: 180, height: 56};
-/** An upper estimate for the label font, since text is not measured. */
-const CHARACTER_WIDTH = 8;
-const LABEL_PADDING = 12;
+const LABEL_PADDING = 16;
 const LABEL_HEIGHT = 20;
-const MAX_LABEL_WIDTH = 180;
+const MAX_LABEL_WIDTH = 200;
 
-export const MARKER_DIAMETERS: Record<MapMarkerKind, number> = {
-  tracker: 40,
-  prediction: 24,
-  target: 36,
-  phone: 36,
-  groundStation: 36,
-  pad: 18,
-};
-/** Most important first: it is labelled first and drawn on top. */
-const MARKER_PRIORITY = Object.keys(MARKER_DIAMETERS);
+/** The first kind is labelled first and drawn on top. */
+const MARKER_PRIORITY = Object.keys(MARKER_SIZES);
 const RING_ORIGIN_PRIORITY: MapMarkerKind[] = ['phone', 'groundStation', 'pad'];
 
 export interface PlacedMarker extends MapMarker {
@@ -71,7 +63,8 @@ export const getCenter = ({x, y, width, height}: Rectangle): ScreenPoint => ({
 
 const estimateLabelSize = (text: string, fontScale: number): Size => ({
   width: Math.min(
-    text.length * CHARACTER_WIDTH * fontScale + LABEL_PADDING,
+    estimateTextWidth(text, TEXT_VARIANTS.label.fontSize * fontScale) +
+      LABEL_PADDING,
     MAX_LABEL_WIDTH,
   ),
   height: LABEL_HEIGHT * fontScale,
@@ -93,7 +86,7 @@ const placeMarkers = (
 ): PlacedMarker[] =>
   sortBy(markers, ({kind}) => MARKER_PRIORITY.indexOf(kind)).map(marker => {
     const point = project(marker.position);
-    const diameter = MARKER_DIAMETERS[marker.kind];
+    const diameter = MARKER_SIZES[marker.kind];
     return {
       ...marker,
       point,

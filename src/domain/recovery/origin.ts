@@ -23,6 +23,12 @@ export const ORIGIN_LABELS: Record<OriginKind, string> = {
   groundStation: 'from the ground station',
 };
 
+/** For a tile, where the full origin label does not fit. */
+export const DISTANCE_LABELS: Record<OriginKind, string> = {
+  phone: 'From you',
+  groundStation: 'From station',
+};
+
 /**
  * Returns the fix in `status` unless it is old. The age is measured on the
  * station's own GPS clock, so a wrong phone clock cannot make it look current.

@@ -57,9 +57,12 @@ export class PhoneLocator implements Startable {
 
   /** Shows the system prompt at most once per launch. */
   async requestPermissionOnce(): Promise<void> {
-    if (this.hasPrompted || this.permission !== 'undetermined') {
-      return;
+    if (!this.hasPrompted && this.permission === 'undetermined') {
+      await this.requestPermission();
     }
+  }
+
+  async requestPermission(): Promise<void> {
     this.hasPrompted = true;
     const {permissions} = this.context.adapters;
     this.setPermission(await permissions.requestPermission('location'));

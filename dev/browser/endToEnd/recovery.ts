@@ -1,0 +1,31 @@
+import type {EndToEndFlow} from '../../scenarios/Scenario';
+
+const FLIGHT_TIMEOUT_MS = 120_000;
+
+export const flows: EndToEndFlow[] = [
+  {
+    name: 'recovery: scan, connect, fly, pointer and map',
+    scenario: 'clean-install',
+    run: async app => {
+      await app.press('Scan');
+      await app.waitForText('Field base');
+      await app.press(/Field base/);
+      await app.waitForText('Radio link');
+      await app.advanceTime(8000);
+
+      await app.control(({simulation}) => {
+        simulation.launchRocket({burnTimeS: 1.2, mainDescentMps: 9});
+      });
+      await app.waitForText('Descending', FLIGHT_TIMEOUT_MS);
+      await app.waitForText(/^Predicted landing/);
+
+      await app.press('Pointer');
+      await app.waitForText(/^Turn \d+° right$/);
+
+      await app.press('Map');
+      await app.waitForText('Map tiles unavailable');
+      await app.waitForText(/^Lands in \d/);
+      await app.waitForText('Pad');
+    },
+  },
+];

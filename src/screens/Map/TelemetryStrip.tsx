@@ -1,0 +1,116 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {shallowEqual} from 'react-redux';
+import {
+  AppText,
+  ButtonRow,
+  PillButton,
+  TileRow,
+  ValueTile,
+} from '../../components';
+import {selectSightLine} from '../../core/recovery/origin.selectors';
+import {
+  formatBearing,
+  formatDistance,
+  formatHeight,
+  formatSpeed,
+} from '../../domain/format';
+import {DISTANCE_LABELS} from '../../domain/recovery/origin';
+import type {TrackerView} from '../../hooks/recovery/useTrackerView';
+import {useAppSelector, useUnits} from '../../hooks/storeHooks';
+import type {AppNavigation} from '../../navigation/routes';
+import {MonitoringBanner} from '../shared/radio';
+import {LocationNotice} from '../shared/recovery/LocationNotice';
+import {TrackerSourcePills} from '../shared/recovery/TrackerPills';
+
+interface TelemetryStripProps {
+  view: TrackerView | null;
+  trackerSerial: number | undefined;
+  /** The tracker picker. */
+  children: ReactNode;
+}
+
+/** Live values of the displayed tracker, or the way to the entered coordinates without one. */
+export const TelemetryStrip = ({
+  view,
+  trackerSerial,
+  children,
+}: TelemetryStripProps) => {
+  const navigation = useNavigation<AppNavigation>();
+  const units = useUnits();
+  const enteredTarget = useAppSelector(state => state.recovery.enteredTarget);
+  const fix = view?.tracker.track.lastFix;
+  const sightLine = useAppSelector(
+    state => selectSightLine(state, fix ?? enteredTarget),
+    shallowEqual,
+  );
+  const ageMs = view?.readout.staleAgeMs;
+
+  return (
+    <>
+      <MonitoringBanner />
+      {children}
+      {view && <TrackerSourcePills tracker={view.tracker} />}
+      {fix || sightLine ? (
+        <TileRow>
+          {fix && (
+            <ValueTile
+              label={view.readout.heightLabel}
+              quantity={formatHeight(view.readout.heightM, units)}
+              ageMs={ageMs}
+            />
+          )}
+          {fix && (
+            <ValueTile
+              label="Vertical"
+              quantity={formatSpeed(fix.verticalSpeedMps, units)}
+              ageMs={ageMs}
+            />
+          )}
+          {sightLine && (
+            <ValueTile
+              label={DISTANCE_LABELS[sightLine.originKind]}
+              quantity={formatDistance(sightLine.distanceM, units)}
+              ageMs={ageMs}
+            />
+          )}
+          {sightLine && (
+            <ValueTile
+              label="Bearing"
+              quantity={formatBearing(sightLine.bearingDeg)}
+              ageMs={ageMs}
+            />
+          )}
+        </TileRow>
+      ) : null}
+      {!fix && !enteredTarget && (
+        <AppText color="textSecondary" align="center">
+          No tracker position yet. It appears once your tracker has a GPS fix
+          and is heard.
+        </AppText>
+      )}
+      {(fix || enteredTarget) && !sightLine && (
+        <LocationNotice variant="banner" />
+      )}
+      <ButtonRow>
+        {fix && (
+          <PillButton
+            label="Share position"
+            icon="share-variant"
+            variant="outline"
+            onPress={() =>
+              navigation.navigate('SharePosition', {trackerSerial})
+            }
+          />
+        )}
+        <PillButton
+          label="Pointer"
+          icon="navigation"
+          onPress={() =>
+            navigation.navigate('Pointer', {trackerSerial}, {pop: true})
+          }
+        />
+      </ButtonRow>
+    </>
+  );
+};

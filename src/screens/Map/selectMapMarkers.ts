@@ -1,0 +1,105 @@
+import unionBy from 'lodash/unionBy';
+import type {MapMarker} from '../../components/map/MapViewProps';
+import {selectDisplayTimeMs} from '../../core/clock.selectors';
+import {selectConnectedDevices} from '../../core/devices/devices.selectors';
+import {
+  selectCurrentStationFix,
+  selectPhonePosition,
+} from '../../core/recovery/origin.selectors';
+import type {RootState} from '../../core/rootReducer';
+import {
+  selectTrackerName,
+  selectUnrecoveredTrackers,
+} from '../../core/tracking/tracking.selectors';
+import {formatAge, formatDuration} from '../../domain/format';
+import type {GeoPoint} from '../../domain/geo';
+import {getTrackerReadout} from '../../domain/recovery/trackerReadout';
+import type {TrackerState} from '../../domain/tracking/trackerState';
+
+const createMarker = (
+  position: GeoPoint | null | undefined,
+  marker: Omit<MapMarker, 'position' | 'isStale'> & {isStale?: boolean},
+): MapMarker[] =>
+  position
+    ? [
+        {
+          isStale: false,
+          ...marker,
+          position: {lat: position.lat, lon: position.lon},
+        },
+      ]
+    : [];
+
+const selectTrackerMarkers = (
+  state: RootState,
+  tracker: TrackerState,
+): MapMarker[] => {
+  const {serial, track} = tracker;
+  const name = selectTrackerName(state, serial);
+  const {staleAgeMs, timeToLandingMs} = getTrackerReadout(
+    tracker,
+    selectDisplayTimeMs(state),
+  );
+  const isStale = staleAgeMs !== null;
+  return [
+    ...createMarker(track.lastFix, {
+      id: `tracker-${serial}`,
+      kind: 'tracker',
+      label: isStale ? `${name} · ${formatAge(staleAgeMs)}` : name,
+      isStale,
+    }),
+    ...createMarker(track.prediction, {
+      id: `prediction-${serial}`,
+      kind: 'prediction',
+      label:
+        isStale || timeToLandingMs === null
+          ? 'Predicted landing'
+          : `Lands in ${formatDuration(timeToLandingMs)}`,
+      isStale,
+      radiusM: track.prediction?.radiusM,
+    }),
+  ];
+};
+
+/** The displayed tracker and each of the user's unrecovered ones, by serial. */
+export const selectMappedTrackers = (
+  state: RootState,
+  displayed: TrackerState | null,
+): TrackerState[] =>
+  unionBy(
+    displayed ? [displayed] : [],
+    selectUnrecoveredTrackers(state),
+    'serial',
+  ).sort((a, b) => a.serial - b.serial);
+
+/** Returns a new array; compare it with `isEqual`. */
+export const selectMapMarkers = (
+  state: RootState,
+  displayed: TrackerState | null,
+): MapMarker[] => [
+  ...selectMappedTrackers(state, displayed).flatMap(tracker =>
+    selectTrackerMarkers(state, tracker),
+  ),
+  ...createMarker(displayed?.track.flight?.pad, {
+    id: 'pad',
+    kind: 'pad',
+    label: 'Pad',
+  }),
+  ...createMarker(state.recovery.enteredTarget, {
+    id: 'target',
+    kind: 'target',
+    label: 'Target',
+  }),
+  ...createMarker(selectPhonePosition(state), {
+    id: 'phone',
+    kind: 'phone',
+    label: 'You',
+  }),
+  ...selectConnectedDevices(state).flatMap(({id, name}) =>
+    createMarker(selectCurrentStationFix(state, id), {
+      id,
+      kind: 'groundStation',
+      label: name,
+    }),
+  ),
+];

@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {ConfirmDialog, PillButton, showToast} from '../../components';
+import type {TrackerView} from '../../hooks/recovery/useTrackerView';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useServices} from '../../hooks/useServices';
+import type {AppNavigation} from '../../navigation/routes';
+
+interface MarkAsRecoveredButtonProps {
+  view: TrackerView;
+  variant: 'primary' | 'text';
+}
+
+export const MarkAsRecoveredButton = ({
+  view: {tracker, name},
+  variant,
+}: MarkAsRecoveredButtonProps) => {
+  const navigation = useNavigation<AppNavigation>();
+  const {tracking} = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const markAsRecovered = useAsyncAction(async () => {
+    setIsConfirming(false);
+    await tracking.markAsRecovered(tracker.serial);
+    showToast('good', `${name} recovered`);
+    navigation.popToTop();
+  }, 'It could not be marked as recovered. Try again.');
+
+  return (
+    <>
+      <PillButton
+        label="Mark as recovered"
+        icon="check-circle-outline"
+        variant={variant}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon="flag-checkered"
+        title={`Found ${name}?`}
+        message={`This ends its track and removes its position from the home screen.${tracker.track.flight ? ' The flight stays in Recordings.' : ''}`}
+        confirmLabel="Mark as recovered"
+        cancelLabel="Keep looking"
+        onConfirm={markAsRecovered.run}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+};

@@ -1,0 +1,134 @@
+import type {ReactNode} from 'react';
+import {Banner, type Reading, TileRow, ValueTile} from '../../components';
+import {
+  formatAngle,
+  formatBearing,
+  formatDistance,
+  formatHeight,
+} from '../../domain/format';
+import {isAirborne} from '../../domain/flightPhase';
+import type {GeoPoint} from '../../domain/geo';
+import {
+  isApproaching,
+  isPositionTooCoarse,
+} from '../../domain/recovery/approach';
+import type {PointerTarget} from '../../domain/recovery/pointerTargets';
+import type {SightLine} from '../../domain/recovery/sightLine';
+import type {UnitSystem} from '../../domain/settings';
+import {getLinkState} from '../../domain/tracking/radioLink';
+import type {TrackerView} from '../../hooks/recovery/useTrackerView';
+import {useUnits} from '../../hooks/storeHooks';
+import {LocationNotice} from '../shared/recovery/LocationNotice';
+import {PointerHero} from './PointerHero';
+import {SignalTrendRow} from './SignalTrendRow';
+import {useHeading} from './useHeading';
+
+interface PointerGuidanceProps {
+  origin: GeoPoint;
+  target: PointerTarget;
+  sightLine: SightLine;
+  view: TrackerView | null;
+  /** The target picker, with its notice. */
+  children: ReactNode;
+}
+
+const NEAR_MESSAGES = {
+  rocket: 'The rocket is near',
+  prediction: 'You are at the predicted landing',
+  pad: 'The pad is near',
+  entered: 'The target is near',
+};
+
+const getNearMessage = ({kind}: PointerTarget, view: TrackerView | null) => {
+  if (kind === 'rocket' && view && isAirborne(view.readout.phase)) {
+    return view.readout.isLostInAir ? 'It was last seen above here' : null;
+  }
+  return NEAR_MESSAGES[kind];
+};
+
+/** Elevation and height describe the rocket; a prediction has its search radius instead. */
+const getTargetReadings = (
+  {kind, searchRadiusM, staleAgeMs: ageMs}: PointerTarget,
+  {elevationDeg}: SightLine,
+  view: TrackerView | null,
+  units: UnitSystem,
+): Reading[] => {
+  if (searchRadiusM !== null) {
+    return [
+      {label: 'Search radius', quantity: formatDistance(searchRadiusM, units)},
+    ];
+  }
+  if (kind !== 'rocket' || view === null) {
+    return [];
+  }
+  const {heightLabel, heightM} = view.readout;
+  return [
+    {label: 'Elevation', quantity: formatAngle(elevationDeg), ageMs},
+    {label: heightLabel, quantity: formatHeight(heightM, units), ageMs},
+  ];
+};
+
+export const PointerGuidance = ({
+  origin,
+  target,
+  sightLine,
+  view,
+  children,
+}: PointerGuidanceProps) => {
+  const units = useUnits();
+  const heading = useHeading(origin);
+  const link = view?.tracker.link;
+  const isClosingIn =
+    target.kind === 'rocket' &&
+    view?.readout.phase === 'landed' &&
+    isApproaching(sightLine);
+
+  return (
+    <PointerHero
+      target={target}
+      sightLine={sightLine}
+      heading={heading}
+      nearMessage={getNearMessage(target, view)}
+      units={units}>
+      {heading.isCompassUnavailable && (
+        <Banner
+          tone="info"
+          icon={heading.trueDeg === null ? 'compass-off-outline' : 'walk'}
+          title={
+            heading.trueDeg === null ? 'No compass' : 'Steering by your walk'
+          }
+          message={
+            heading.trueDeg === null
+              ? 'North is up on the dial. Start walking to get an arrow.'
+              : 'Hold the phone straight ahead and keep moving.'
+          }
+        />
+      )}
+      {isPositionTooCoarse(sightLine) && (
+        <Banner
+          tone="caution"
+          icon="map-marker-radius-outline"
+          title={`Your position may be off by ${formatDistance(sightLine.combinedErrorM, units).text}`}
+          message="Allow precise location in Settings, and stand under open sky."
+        />
+      )}
+      {isClosingIn &&
+        link &&
+        getLinkState(link, view.nowMs) === 'connected' && (
+          <SignalTrendRow link={link} nowMs={view.nowMs} />
+        )}
+      <TileRow>
+        <ValueTile
+          label="Bearing"
+          quantity={formatBearing(sightLine.bearingDeg)}
+          ageMs={target.kind === 'rocket' ? target.staleAgeMs : null}
+        />
+        {getTargetReadings(target, sightLine, view, units).map(reading => (
+          <ValueTile key={reading.label} {...reading} />
+        ))}
+      </TileRow>
+      {children}
+      <LocationNotice variant="banner" />
+    </PointerHero>
+  );
+};

@@ -1,0 +1,157 @@
+import upperFirst from 'lodash/upperFirst';
+import type {ReactNode} from 'react';
+import {
+  AppText,
+  Hero,
+  type Reading,
+  RingGauge,
+  TileRow,
+  ValueTile,
+} from '../../components';
+import {isAirborne} from '../../domain/flightPhase';
+import {
+  createQuantity,
+  formatAngle,
+  formatBearing,
+  formatDistance,
+  formatDuration,
+  formatHeight,
+  formatSpeed,
+} from '../../domain/format';
+import {DISTANCE_LABELS} from '../../domain/recovery/origin';
+import {
+  describePhase,
+  type TrackerReadout,
+} from '../../domain/recovery/trackerReadout';
+import type {UnitSystem} from '../../domain/settings';
+import {getGpsApogeeM} from '../../domain/tracking/track';
+import type {TrackerView} from '../../hooks/recovery/useTrackerView';
+import {useUnits} from '../../hooks/storeHooks';
+import {LocationNotice} from '../shared/recovery/LocationNotice';
+import {PositionRow} from '../shared/recovery/PositionRow';
+import {TrackerSourcePills} from '../shared/recovery/TrackerPills';
+import {PredictionNotice} from './PredictionNotice';
+
+interface TrackerHeroProps {
+  view: TrackerView | null;
+  /** Notices, at the top of the card. */
+  children: ReactNode;
+}
+
+const getGaugeProgress = (
+  {phase, heightM}: TrackerReadout,
+  apogeeM: number | null,
+): number => {
+  if (phase === 'landed') {
+    return 1;
+  }
+  return heightM !== null && apogeeM ? Math.max(heightM / apogeeM, 0) : 0;
+};
+
+/** The figure that matters most in the current phase. */
+const getPhaseReading = (
+  {tracker: {track}, readout, sightLine}: TrackerView,
+  units: UnitSystem,
+): Reading | null => {
+  if (readout.timeToLandingMs !== null) {
+    const quantity = createQuantity(formatDuration(readout.timeToLandingMs));
+    return {label: 'Lands in', quantity, ageMs: readout.staleAgeMs};
+  }
+  if (track.flight && track.phase !== 'ascent') {
+    return {
+      label: 'Apogee',
+      quantity: formatHeight(getGpsApogeeM(track), units),
+    };
+  }
+  return (
+    sightLine && {
+      label: 'Elevation',
+      quantity: formatAngle(sightLine.elevationDeg),
+      ageMs: readout.staleAgeMs,
+    }
+  );
+};
+
+const WaitingHero = ({view, children}: TrackerHeroProps) => (
+  <Hero
+    gauge={
+      <RingGauge
+        progress={0}
+        value={view ? 'No fix' : 'No data'}
+        icon={view ? 'satellite-variant' : 'access-point'}
+        isStale
+      />
+    }>
+    <AppText color="textSecondary" align="center">
+      {view
+        ? 'The tracker has no GPS position yet. Give it a few minutes under open sky.'
+        : 'No tracker heard yet. Switch it on, and check that it and the ground station are on the same channel.'}
+    </AppText>
+    {view && <TrackerSourcePills tracker={view.tracker} />}
+    {children}
+  </Hero>
+);
+
+export const TrackerHero = ({view, children}: TrackerHeroProps) => {
+  const units = useUnits();
+  const fix = view?.tracker.track.lastFix;
+  if (!view || !fix) {
+    return <WaitingHero view={view}>{children}</WaitingHero>;
+  }
+  const {tracker, readout, sightLine} = view;
+  const {phase, staleAgeMs: ageMs} = readout;
+  const phaseReading = getPhaseReading(view, units);
+
+  return (
+    <Hero
+      left={{
+        label: 'Vertical',
+        quantity: formatSpeed(fix.verticalSpeedMps, units),
+        ageMs,
+      }}
+      right={{
+        label: 'Horizontal',
+        quantity: formatSpeed(fix.horizontalSpeedMps, units),
+        ageMs,
+      }}
+      gauge={
+        <RingGauge
+          progress={getGaugeProgress(readout, getGpsApogeeM(tracker.track))}
+          tone={phase === 'landed' ? 'good' : 'info'}
+          label={
+            ageMs !== null && isAirborne(phase)
+              ? 'Last seen'
+              : upperFirst(describePhase(readout))
+          }
+          value={formatHeight(readout.heightM, units)}
+          caption={readout.heightLabel.toLowerCase()}
+          isStale={ageMs !== null}
+        />
+      }>
+      <TrackerSourcePills tracker={tracker} />
+      {children}
+      {(sightLine ?? phaseReading) && (
+        <TileRow>
+          {sightLine && (
+            <ValueTile
+              label={DISTANCE_LABELS[sightLine.originKind]}
+              quantity={formatDistance(sightLine.distanceM, units)}
+              ageMs={ageMs}
+            />
+          )}
+          {sightLine && (
+            <ValueTile
+              label="Bearing"
+              quantity={formatBearing(sightLine.bearingDeg)}
+              ageMs={ageMs}
+            />
+          )}
+          {phaseReading && <ValueTile {...phaseReading} />}
+        </TileRow>
+      )}
+      <PredictionNotice view={view} />
+      <PositionRow view={view} position={fix} />
+      {!sightLine && <LocationNotice variant="banner" />}
+    </Hero>
+  );
+};

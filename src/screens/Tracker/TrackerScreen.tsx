@@ -1,0 +1,92 @@
+import {shallowEqual} from 'react-redux';
+import {Banner, ButtonRow, PillButton, ScreenLayout} from '../../components';
+import {selectMonitoring} from '../../core/radio/radio.selectors';
+import {selectHasUnsavedPackets} from '../../core/tracking/tracking.selectors';
+import {useDisplayedTracker} from '../../hooks/recovery/useDisplayedTracker';
+import {usePhonePositionWatch} from '../../hooks/recovery/usePhonePositionWatch';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
+import type {ScreenProps} from '../../navigation/routes';
+import {BatteryTypePrompt} from '../shared/devices/BatteryTypePrompt';
+import {ClockSyncNotice} from '../shared/radio';
+import {GroundStationCard} from './GroundStationCard';
+import {HeardTrackersCard} from './HeardTrackersCard';
+import {RadioLinkCard} from './RadioLinkCard';
+import {selectTrackerPage} from './selectTrackerPage';
+import {TrackerHealthCard} from './TrackerHealthCard';
+import {TrackerHero} from './TrackerHero';
+import {TrackerLinks} from './TrackerLinks';
+import {TrackerNotices} from './TrackerNotices';
+import {VoiceToggle} from './VoiceToggle';
+
+/** The page of a tracker, or of a ground station with the tracker that it follows. */
+export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
+  const {deviceId} = route.params;
+  const {
+    device,
+    trackerSerial,
+    groundStationId,
+    hasConnectedStation,
+    title,
+    subtitle,
+  } = useAppSelector(state => selectTrackerPage(state, deviceId), shallowEqual);
+  const view = useDisplayedTracker(trackerSerial);
+  const hasUnsavedPackets = useAppSelector(selectHasUnsavedPackets);
+  const isMonitoring = useAppSelector(selectMonitoring) !== null;
+  const isStationPage = trackerSerial === undefined;
+  useKeepAwake();
+  usePhonePositionWatch({shouldPrompt: true});
+
+  return (
+    <ScreenLayout
+      title={title}
+      subtitle={subtitle}
+      headerRight={<VoiceToggle />}
+      footer={
+        <ButtonRow>
+          <PillButton
+            label="Map"
+            icon="map-outline"
+            variant="outline"
+            onPress={() => navigation.navigate('Map', {trackerSerial})}
+          />
+          <PillButton
+            label="Pointer"
+            icon="navigation"
+            onPress={() => navigation.navigate('Pointer', {trackerSerial})}
+          />
+        </ButtonRow>
+      }>
+      <TrackerHero view={view}>
+        <TrackerNotices
+          deviceId={deviceId}
+          trackerSerial={trackerSerial}
+          groundStationId={groundStationId}
+          view={view}
+        />
+        {hasUnsavedPackets && (
+          <Banner
+            tone="danger"
+            title="The track is not being saved"
+            message="The phone is out of storage. Free some space, and copy the position in the meantime."
+          />
+        )}
+      </TrackerHero>
+      {view && (
+        <RadioLinkCard view={view} hasGroundStation={hasConnectedStation} />
+      )}
+      {view && <TrackerHealthCard view={view} />}
+      <BatteryTypePrompt
+        deviceId={deviceId}
+        batteryV={isStationPage ? null : view?.tracker.lastPacket.batteryV}
+      />
+      {isStationPage && !isMonitoring && <HeardTrackersCard />}
+      {isStationPage && <GroundStationCard deviceId={deviceId} />}
+      <ClockSyncNotice deviceId={deviceId} />
+      <TrackerLinks
+        device={isMonitoring ? null : device}
+        groundStationId={groundStationId}
+      />
+    </ScreenLayout>
+  );
+};
