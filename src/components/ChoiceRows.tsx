@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, Switch, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Switch} from 'react-native-paper';
 import {MIN_TOUCH_SIZE, SPACING, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -52,11 +53,7 @@ export const SwitchRow = (props: ToggleProps) => {
       role="switch"
       right={
         <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={props.value}
-            trackColor={{false: colors.outline, true: colors.action}}
-            thumbColor={colors.onAvatar}
-          />
+          <Switch value={props.value} color={colors.action} />
         </View>
       }
     />

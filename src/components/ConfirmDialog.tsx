@@ -39,6 +39,7 @@ export const ConfirmDialog = ({
   isVisible ? (
     <DialogFrame
       onDismiss={onCancel}
+      guardsFooter={isDestructive}
       footer={
         <ButtonRow>
           <PillButton

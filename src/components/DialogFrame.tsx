@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {MAX_COLUMN_WIDTH, SCREEN_MARGIN, SPACING} from '../theme';
@@ -8,13 +8,28 @@ interface DialogFrameProps {
   onDismiss: () => void;
   /** Stays visible below the scrolling content. */
   footer: ReactNode;
+  /** Makes the footer ignore a double tap that opened the dialog. */
+  guardsFooter: boolean;
   children: ReactNode;
 }
+
+/** The second half of a double tap must not land on a button that has just appeared. */
+const DOUBLE_TAP_WINDOW_MS = 300;
+
+const DoubleTapGuard = ({children}: {children: ReactNode}) => {
+  const [isGuarding, setIsGuarding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsGuarding(false), DOUBLE_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <View style={isGuarding && styles.inert}>{children}</View>;
+};
 
 /** A modal card at the bottom of the screen, within reach of a thumb and above the keyboard. */
 export const DialogFrame = ({
   onDismiss,
   footer,
+  guardsFooter,
   children,
 }: DialogFrameProps) => (
   <Portal>
@@ -33,7 +48,7 @@ export const DialogFrame = ({
               contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-            {footer}
+            {guardsFooter ? <DoubleTapGuard>{footer}</DoubleTapGuard> : footer}
           </Card>
         </Modal>
       </View>
@@ -43,6 +58,7 @@ export const DialogFrame = ({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  inert: {pointerEvents: 'none'},
   wrapper: {
     alignItems: 'center',
     justifyContent: 'flex-end',

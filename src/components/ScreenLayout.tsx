@@ -71,13 +71,8 @@ export const ScreenLayout = ({
         {mode === 'fullBleed' && children}
       </View>
       {footer ? (
-        <View
-          style={[
-            styles.column,
-            styles.footer,
-            {paddingBottom: safeBottomPadding},
-          ]}>
-          {footer}
+        <View style={[styles.footer, {paddingBottom: safeBottomPadding}]}>
+          <View style={styles.column}>{footer}</View>
         </View>
       ) : null}
     </View>
@@ -96,5 +91,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingHorizontal: SCREEN_MARGIN,
   },
   content: {paddingTop: HEADER_OVERLAP + SPACING.md},
-  footer: {paddingTop: SCREEN_MARGIN},
+  footer: {
+    paddingTop: SCREEN_MARGIN,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

@@ -18,6 +18,8 @@ interface ToastContent {
 }
 
 const TOAST_TYPE = 'status';
+/** Keeps the back button and the header's actions uncovered. */
+const HEADER_CLEARANCE = 76;
 
 export const showToast = (
   tone: Tone,
@@ -56,7 +58,9 @@ const TOAST_CONFIG: ToastConfig = {
 
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return (
+    <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />
+  );
 };
 
 const useStyles = createThemedStyles(({colors}) => ({

@@ -1,0 +1,132 @@
+import type {Flight} from '../../src/domain/flights/flight';
+import type {AppHarness} from '../harness/AppHarness';
+import {
+  addAltimeterFlight,
+  addTrackerFlight,
+  corruptFlightFiles,
+} from './reviewFlights';
+import type {Route, Scenario} from './Scenario';
+
+const getReviewRoute = ({id}: Pick<Flight, 'id'>): Route => ({
+  name: 'FlightReview',
+  params: {flightId: id},
+});
+
+const getComparisonRoute = (flight: Flight): Route => ({
+  name: 'LaunchComparison',
+  params: {launchGroupId: flight.launchGroupId ?? flight.id},
+});
+
+/** Returns the flight that was downloaded last, whose launch group is final. */
+const addLaunch = async (harness: AppHarness) => {
+  await addTrackerFlight(harness);
+  await addAltimeterFlight(harness, {
+    device: {name: 'Backup', serial: 1043},
+    dragPerM: 0.00066,
+  });
+  return addAltimeterFlight(harness);
+};
+
+export const reviewScenarios: Scenario[] = [
+  {
+    name: 'review',
+    description: 'A dual-deployment flight, with two more of the same launch',
+    isMainScreen: true,
+    setUp: async harness => getReviewRoute(await addLaunch(harness)),
+    interactions: {
+      playing: async app => {
+        await app.press('Play replay');
+        await app.advanceTime(11_000);
+      },
+      velocity: app => app.press('Velocity'),
+      'acceleration-zoomed': async app => {
+        await app.press('Acceleration');
+        await app.press('Zoom in');
+        await app.press('Zoom in');
+      },
+      report: app => app.scrollTo('Samples'),
+      rename: app => app.press('Rename'),
+      move: app => app.press('Move to launch'),
+      delete: app => app.press('Delete'),
+      'export-failed': async app => {
+        await app.control(({phone}) => {
+          phone.storage.isFull = true;
+        });
+        await app.press('Export');
+      },
+    },
+  },
+  {
+    name: 'review-tracker',
+    description: "A tracker's flight with its ground track",
+    isMainScreen: true,
+    setUp: async harness => getReviewRoute(await addTrackerFlight(harness)),
+    interactions: {track: app => app.scrollTo('Bearing from pad')},
+  },
+  {
+    name: 'review-aborted',
+    description: 'An unstable flight that aborted on tilt, without a date',
+    setUp: async harness =>
+      getReviewRoute(
+        await addAltimeterFlight(harness, {isUnstable: true, startedAt: null}),
+      ),
+    interactions: {report: app => app.scrollTo('Samples')},
+  },
+  {
+    name: 'review-extremes',
+    description: 'A flight to about 30 km, with long names',
+    isMainScreen: true,
+    setUp: async harness => {
+      const flight = await addAltimeterFlight(harness, {
+        device: {name: 'Sustainer avionics bay backup', serial: 1044},
+        sampleRateHz: 5,
+        thrustMps2: 160,
+        burnTimeS: 7,
+        dragPerM: 0.00003,
+        drogueDescentMps: 60,
+      });
+      await harness.waitForResult(
+        harness.services.flights.library.renameFlight(
+          flight.id,
+          'Level 3 certification attempt, second stage',
+        ),
+      );
+      return getReviewRoute(flight);
+    },
+  },
+  {
+    name: 'review-corrupt',
+    description: "The flight's file is damaged",
+    setUp: async harness => {
+      const flight = await addAltimeterFlight(harness);
+      corruptFlightFiles(harness, flight);
+      return getReviewRoute(flight);
+    },
+  },
+  {
+    name: 'review-deleted',
+    description: 'The flight is no longer on the phone',
+    setUp: () => getReviewRoute({id: 'deleted'}),
+  },
+  {
+    name: 'comparison',
+    description: 'Two altimeters and a tracker of one launch',
+    isMainScreen: true,
+    setUp: async harness => getComparisonRoute(await addLaunch(harness)),
+  },
+  {
+    name: 'comparison-corrupt',
+    description: 'One flight of the launch has a damaged file',
+    setUp: async harness => {
+      const flight = await addLaunch(harness);
+      corruptFlightFiles(harness, flight);
+      return getComparisonRoute(flight);
+    },
+  },
+  {
+    name: 'comparison-single',
+    description: 'A launch with one flight',
+    setUp: async harness =>
+      getComparisonRoute(await addAltimeterFlight(harness)),
+  },
+];

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {Hero, RingGauge} from '../../components';
+import type {CompleteFlight} from '../../domain/flights/flight';
+import {
+  createQuantity,
+  formatAcceleration,
+  formatDuration,
+  formatHeight,
+  formatSpeed,
+} from '../../domain/format';
+import {useUnits} from '../../hooks/storeHooks';
+
+interface FlightHeroProps {
+  flight: CompleteFlight;
+  children: ReactNode;
+}
+
+export const FlightHero = ({flight, children}: FlightHeroProps) => {
+  const units = useUnits();
+  return (
+    <Hero
+      gauge={
+        <RingGauge
+          progress={1}
+          label={flight.kind === 'tracker' ? 'GPS apogee' : 'Apogee'}
+          value={formatHeight(flight.apogeeM, units)}
+          caption="above pad"
+        />
+      }
+      left={{
+        label: 'Top speed',
+        quantity: formatSpeed(flight.maxVelMps, units),
+      }}
+      right={
+        flight.maxAxialG === null
+          ? {
+              label: 'Duration',
+              quantity: createQuantity(formatDuration(flight.durationS * 1000)),
+            }
+          : {
+              label: 'Top accel.',
+              quantity: formatAcceleration(flight.maxAxialG),
+            }
+      }>
+      {children}
+    </Hero>
+  );
+};

@@ -1,0 +1,92 @@
+import {
+  Banner,
+  Card,
+  DetailRow,
+  ScreenLayout,
+  StateMessage,
+} from '../../components';
+import {selectFlight} from '../../core/flights/flights.selectors';
+import {isCompleteFlight} from '../../domain/flights/flight';
+import {formatByteCount, formatNumber} from '../../domain/format';
+import {useAppSelector, useUnits} from '../../hooks/storeHooks';
+import type {ScreenProps} from '../../navigation/routes';
+import {DeploymentReportCard} from './DeploymentReportCard';
+import {describeStart, SOURCE_LABELS} from './describeFlight';
+import {EventsCard} from './EventsCard';
+import {FlightHeaderActions} from './FlightHeaderActions';
+import {FlightLinks} from './FlightLinks';
+import {FlightPlayback} from './FlightPlayback';
+import {GroundTrackCard} from './GroundTrackCard';
+
+export const FlightReviewScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'FlightReview'>) => {
+  const units = useUnits();
+  const flight = useAppSelector(state =>
+    selectFlight(state, route.params.flightId),
+  );
+
+  if (flight === null || !isCompleteFlight(flight)) {
+    return (
+      <ScreenLayout title={flight?.name ?? 'Flight review'}>
+        <Card>
+          <StateMessage
+            icon={flight ? 'progress-download' : 'file-question-outline'}
+            title={flight ? 'Not downloaded yet' : 'Not on this phone'}
+            message={
+              flight
+                ? 'Finish the download to review this flight.'
+                : 'This flight was deleted.'
+            }
+            action={{
+              label: 'Open Recordings',
+              onPress: () => navigation.popTo('Recordings'),
+            }}
+          />
+        </Card>
+      </ScreenLayout>
+    );
+  }
+
+  const start = describeStart(flight.startedAt);
+  return (
+    <ScreenLayout
+      title={flight.name}
+      subtitle={`${flight.isSimulated ? 'Simulated' : flight.deviceName} · ${start}`}
+      headerRight={
+        <FlightHeaderActions
+          flight={flight}
+          onLeave={() => navigation.goBack()}
+        />
+      }>
+      <FlightPlayback key={flight.id} flight={flight} />
+      {flight.isSimulated && (
+        <Banner
+          tone="caution"
+          icon="flask-outline"
+          title="Simulated flight"
+          message="The tracker made up this flight for practice. The rocket did not fly."
+        />
+      )}
+      {flight.hasTrack && <GroundTrackCard flight={flight} units={units} />}
+      <EventsCard flight={flight} units={units} />
+      <FlightLinks
+        flight={flight}
+        onCompare={launchGroupId =>
+          navigation.navigate('LaunchComparison', {launchGroupId}, {pop: true})
+        }
+      />
+      {flight.kind === 'altimeter' && (
+        <DeploymentReportCard flight={flight} units={units} />
+      )}
+      <Card title="Recording">
+        <DetailRow label="Device" value={flight.deviceName} />
+        <DetailRow label="Liftoff" value={start} />
+        <DetailRow label="Source" value={SOURCE_LABELS[flight.source.type]} />
+        <DetailRow label="Samples" value={formatNumber(flight.sampleCount)} />
+        <DetailRow label="Size" value={formatByteCount(flight.byteCount)} />
+      </Card>
+    </ScreenLayout>
+  );
+};
