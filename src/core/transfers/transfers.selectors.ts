@@ -11,6 +11,7 @@ import {
   isJobRunning,
   isJobStopped,
 } from '../../domain/transfers/firmwareJob';
+import {summarizeDownloads} from '../../domain/transfers/summarizeDownloads';
 import type {TransferProgress} from '../../domain/transfers/transferProgress';
 import {selectDevice} from '../devices/devices.selectors';
 import type {RootState} from '../rootReducer';
@@ -34,6 +35,11 @@ export const selectBatchFlights = createSelector(
   ],
   (flightIds, flightsById): Flight[] =>
     compact(flightIds.map(id => flightsById[id])),
+);
+
+export const selectDownloadSummary = createSelector(
+  [selectBatchFlights, (state: RootState) => state.downloads.progressById],
+  summarizeDownloads,
 );
 
 export const selectFirmwareJobs = createSelector(

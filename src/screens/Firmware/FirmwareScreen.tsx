@@ -1,0 +1,135 @@
+import isEqual from 'lodash/isEqual';
+import {
+  Banner,
+  ButtonRow,
+  Card,
+  ConfirmDialog,
+  PillButton,
+  ScreenLayout,
+  StateMessage,
+} from '../../components';
+import {selectDisplayTimeMs} from '../../core/clock.selectors';
+import {selectDevice} from '../../core/devices/devices.selectors';
+import {selectFirmwareChecks} from '../../core/transfers/firmwareChecks.selectors';
+import {
+  selectFirmwareJob,
+  selectTransferProgress,
+} from '../../core/transfers/transfers.selectors';
+import {hasFirmwareUpdate} from '../../domain/transfers/bundledFirmware';
+import {
+  isJobConfirmed,
+  isJobRunning,
+  isJobStopped,
+} from '../../domain/transfers/firmwareJob';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useServices} from '../../hooks/useServices';
+import type {ScreenProps} from '../../navigation/routes';
+import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
+import {ConnectionPill} from '../shared/devices/ConnectionPill';
+import {UpdateChangesCard} from '../shared/flightComputer/UpdateChangesCard';
+import {FirmwareChecklist} from './FirmwareChecklist';
+import {FirmwareHero} from './FirmwareHero';
+import {FirmwareSteps} from './FirmwareSteps';
+import {useFirmwareUpdate} from './useFirmwareUpdate';
+
+export const FirmwareScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'Firmware'>) => {
+  const {deviceId} = route.params;
+  const {updater} = useServices().transfers;
+  const device = useAppSelector(state => selectDevice(state, deviceId));
+  const job = useAppSelector(state => selectFirmwareJob(state, deviceId));
+  const progress = useAppSelector(state =>
+    selectTransferProgress(state, deviceId),
+  );
+  const checks = useAppSelector(
+    state => selectFirmwareChecks(state, deviceId, selectDisplayTimeMs(state)),
+    isEqual,
+  );
+  const {startUpdate, isBusy, refusalMessage} = useFirmwareUpdate(deviceId);
+  const isRunning = job !== null && isJobRunning(job);
+  const leaveGuard = useLeaveGuard(isRunning);
+  useKeepAwake();
+
+  if (device === null) {
+    return (
+      <ScreenLayout title="Firmware">
+        <Card>
+          <StateMessage
+            icon="bluetooth-off"
+            title="Connect the device first"
+            message="Firmware is sent over Bluetooth, to a device under My devices."
+            action={{label: 'Scan', onPress: () => navigation.navigate('Scan')}}
+          />
+        </Card>
+      </ScreenLayout>
+    );
+  }
+
+  const isStopped = job !== null && isJobStopped(job);
+  const isDone = job?.status.state === 'done';
+  const canStart = isStopped || (job === null && hasFirmwareUpdate(device));
+  const isReady = checks.every(({result}) => result === 'passed');
+
+  const closeResult = () => {
+    // A result is kept while it still awaits the device's reconnect.
+    if (job?.status.state !== 'done' || job.status.reportedBuild !== null) {
+      updater.dismissJob(deviceId);
+    }
+    navigation.goBack();
+  };
+
+  const footer = (canStart || isDone) && (
+    <ButtonRow>
+      {isStopped && (
+        <PillButton label="Not now" variant="outline" onPress={closeResult} />
+      )}
+      {isDone ? (
+        <PillButton
+          label="Done"
+          icon={isJobConfirmed(job) ? 'check' : undefined}
+          onPress={closeResult}
+        />
+      ) : (
+        <PillButton
+          label={isStopped ? 'Retry' : 'Update'}
+          icon={isStopped ? 'refresh' : 'update'}
+          disabled={!isReady}
+          isBusy={isBusy}
+          onPress={startUpdate}
+        />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <ScreenLayout
+      title="Firmware"
+      subtitle={`${device.name} · #${device.serial}`}
+      headerRight={<ConnectionPill deviceId={deviceId} />}
+      footer={footer}>
+      <FirmwareHero device={device} job={job} progress={progress} />
+      {refusalMessage !== null && (
+        <Banner
+          tone="danger"
+          title="The update was not started"
+          message={refusalMessage}
+        />
+      )}
+      <UpdateChangesCard deviceId={deviceId} />
+      {job !== null && <FirmwareSteps job={job} />}
+      <ConnectionNotice deviceId={deviceId} />
+      {canStart && <FirmwareChecklist checks={checks} />}
+      <ConfirmDialog
+        {...leaveGuard}
+        title="Leave during the update?"
+        message={`The update continues, but the screen may lock. Keep ${device.name} switched on and close to the phone, and come back for the result.`}
+        confirmLabel="Leave"
+        cancelLabel="Stay"
+      />
+    </ScreenLayout>
+  );
+};

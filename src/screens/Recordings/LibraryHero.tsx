@@ -1,0 +1,97 @@
+import max from 'lodash/max';
+import sumBy from 'lodash/sumBy';
+import {Card, Hero, RingGauge, StateMessage} from '../../components';
+import type {DeviceListing} from '../../core/transfers/deviceListings.selectors';
+import {isCompleteFlight, type Launch} from '../../domain/flights/flight';
+import {
+  formatByteCount,
+  formatCount,
+  formatHeight,
+  formatQuantity,
+} from '../../domain/format';
+import type {UnitSystem} from '../../domain/settings';
+import {HeroMessage} from '../shared/transfers/HeroMessage';
+
+interface LibraryHeroProps {
+  listings: DeviceListing[];
+  launches: Launch[];
+  units: UnitSystem;
+}
+
+const CONNECT_HINT =
+  'Connect a flight computer or an original tracker to download its flights.';
+
+const describeListings = (listings: DeviceListing[], storedCount: number) => {
+  const missingFlights = listings.flatMap(listing => listing.missingFlights);
+  if (listings.length === 0) {
+    return {title: 'No recorder connected', message: CONNECT_HINT};
+  }
+  if (missingFlights.length > 0) {
+    const byteCount = sumBy(missingFlights, ({entry}) => entry.byteCount);
+    return {
+      title: `${formatCount(missingFlights.length, 'flight')} to download`,
+      message: `${formatByteCount(byteCount)} in all. The devices keep their copies.`,
+    };
+  }
+  if (listings.some(({list}) => list === null)) {
+    return {
+      title: 'Looking for new flights',
+      message: 'Keep the devices switched on and close to the phone.',
+    };
+  }
+  if (listings.some(({list}) => list?.state === 'failed')) {
+    return {
+      title: 'A device was not read',
+      message: 'It may hold flights that are not on this phone.',
+    };
+  }
+  return storedCount === 0
+    ? {title: 'No flights yet', message: 'A flight shows here once it lands.'}
+    : {
+        title: 'Nothing left to download',
+        message: 'Tap a flight to review it.',
+      };
+};
+
+/** What the phone holds and what it lacks, shown while no download is under way. */
+export const LibraryHero = ({listings, launches, units}: LibraryHeroProps) => {
+  if (listings.length === 0 && launches.length === 0) {
+    return (
+      <Card>
+        <StateMessage
+          icon="chart-line"
+          title="No flights yet"
+          message={`${CONNECT_HINT} You can also import Blue Raven, Featherweight and Altus Metrum logs, and Downrange exports.`}
+        />
+      </Card>
+    );
+  }
+  const flightsByLaunch = launches
+    .map(({flights}) => flights.filter(isCompleteFlight))
+    .filter(flights => flights.length > 0);
+  const flights = flightsByLaunch.flat();
+  const missingCount = sumBy(listings, item => item.missingFlights.length);
+  const highestApogeeM = max(flights.map(({apogeeM}) => apogeeM)) ?? null;
+
+  return (
+    <Hero
+      gauge={
+        <RingGauge
+          progress={flights.length / Math.max(flights.length + missingCount, 1)}
+          label="Flights"
+          value={formatQuantity(flights.length)}
+          caption="on this phone"
+        />
+      }
+      left={{
+        label: 'Launches',
+        quantity: formatQuantity(flightsByLaunch.length),
+      }}
+      right={{
+        label: 'Best apogee',
+        quantity: formatHeight(highestApogeeM, units),
+      }}>
+      <HeroMessage {...describeListings(listings, flights.length)} />
+    </Hero>
+  );
+};
