@@ -12,15 +12,17 @@ import {
 } from '../../domain/flights/flight';
 import type {RootState} from '../rootReducer';
 
-const selectFlightsById = (state: RootState) => state.flights.byId;
+type FlightsRoot = Pick<RootState, 'flights'>;
+
+const selectFlightsById = (state: FlightsRoot) => state.flights.byId;
 
 export const selectFlight = (
-  state: RootState,
+  state: FlightsRoot,
   flightId: string,
 ): Flight | null => selectFlightsById(state)[flightId] ?? null;
 
 export const selectCompleteFlight = (
-  state: RootState,
+  state: FlightsRoot,
   flightId: string,
 ): CompleteFlight | null => {
   const flight = selectFlight(state, flightId);
@@ -62,25 +64,25 @@ export const selectLaunches = createSelector(
 );
 
 export const selectLaunch = (
-  state: RootState,
+  state: FlightsRoot,
   launchId: string,
 ): Launch | null =>
   selectLaunches(state).find(({id}) => id === launchId) ?? null;
 
 /** Returns the phone's copy, complete or not, of an entry in a device's flight list. */
 export const selectFlightOfDeviceEntry = (
-  state: RootState,
+  state: FlightsRoot,
   deviceId: string,
   entry: {flightId: number; byteCount: number; crc32: number},
 ): Flight | null =>
   selectStoredFlights(state).find(
-    ({source, ...flight}) =>
+    flight =>
       flight.crc32 === entry.crc32 &&
       flight.byteCount === entry.byteCount &&
-      (source.type === 'download'
+      (flight.source.type === 'download'
         ? flight.deviceId === deviceId &&
-          source.deviceFlightId === entry.flightId
-        : source.type === 'recovered'),
+          flight.source.deviceFlightId === entry.flightId
+        : flight.source.type === 'recovered'),
   ) ?? null;
 
 export const selectImportProgress = (state: RootState) =>

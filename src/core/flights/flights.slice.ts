@@ -3,8 +3,6 @@ import type {Flight, IncompleteFlight} from '../../domain/flights/flight';
 
 interface FlightsState {
   byId: Record<string, Flight>;
-  /** Live tracks whose flight the user deleted, so that they are not saved again. */
-  dismissedTrackIds: string[];
 }
 
 export type FlightChanges = Partial<
@@ -18,7 +16,7 @@ export type FlightChanges = Partial<
   >
 >;
 
-const initialState: FlightsState = {byId: {}, dismissedTrackIds: []};
+const initialState: FlightsState = {byId: {}};
 
 export const flightsSlice = createSlice({
   name: 'flights',
@@ -39,11 +37,8 @@ export const flightsSlice = createSlice({
     flightRemoved: (state, {payload: flightId}: PayloadAction<string>) => {
       delete state.byId[flightId];
     },
-    trackDismissed: (state, {payload: trackId}: PayloadAction<string>) => {
-      state.dismissedTrackIds.push(trackId);
-    },
   },
 });
 
-export const {flightStored, flightsChanged, flightRemoved, trackDismissed} =
+export const {flightStored, flightsChanged, flightRemoved} =
   flightsSlice.actions;

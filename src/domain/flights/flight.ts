@@ -5,13 +5,20 @@ import type {Quantity} from './samples';
 
 export const MAX_FLIGHT_NAME_LENGTH = 60;
 
+/** Returns one trimmed line of at most MAX_FLIGHT_NAME_LENGTH characters. */
+export const normalizeFlightName = (name: string): string =>
+  Array.from(name.replace(/\s+/g, ' ').trim())
+    .slice(0, MAX_FLIGHT_NAME_LENGTH)
+    .join('');
+
 export type DownloadState =
   'queued' | 'downloading' | 'paused' | 'failed' | 'complete';
 
 export type FlightSource =
   /** `deviceFlightId` is the flight's id in the device's flight list. */
   | {type: 'download'; deviceFlightId: number}
-  | {type: 'liveTrack'; trackId: string}
+  /** `isFinal` is false while the track can still grow. */
+  | {type: 'liveTrack'; trackId: string; isFinal: boolean}
   | {type: 'import'}
   /** Found in storage without metadata. */
   | {type: 'recovered'};
@@ -39,6 +46,8 @@ export interface FlightSummary {
   /** The quantities that the recording holds. */
   quantities: Quantity[];
   hasTrack: boolean;
+  /** True when the positions come from a tracker's simulated flight option. */
+  isSimulated: boolean;
   /** In time order. */
   eventList: FlightEvent[];
   descentRates: ChargeDescentRates[];

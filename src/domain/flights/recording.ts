@@ -21,6 +21,8 @@ export interface RecordingInfo {
   deviceName: string;
   /** Unix time of liftoff in milliseconds; null when the device's clock was not set. */
   startedAt: number | null;
+  /** True when the positions come from a tracker's simulated flight option. */
+  isSimulated?: boolean;
   /** The settings in force during the flight; null when they are unknown. */
   deploymentConfig: DeploymentConfig | null;
   events: RecordedEvent[];
@@ -39,7 +41,7 @@ export interface TrackerFix extends RecordedFix {
 
 type TrackerFlight = Pick<
   RecordingInfo,
-  'deviceSerial' | 'deviceName' | 'startedAt'
+  'deviceSerial' | 'deviceName' | 'startedAt' | 'isSimulated'
 > & {
   /** Above mean sea level. */
   padAltitudeM: number;

@@ -14,6 +14,7 @@ export const QUANTITIES = [
 export type Quantity = (typeof QUANTITIES)[number];
 
 export const MAX_SAMPLE_COUNT = 2_000_000;
+export const STANDARD_GRAVITY_MPS2 = 9.80665;
 
 /** `timeMs` counts from liftoff. A quantity that was not measured is omitted. */
 export type Sample = {timeMs: number} & Partial<Record<Quantity, number>>;
@@ -65,3 +66,7 @@ export const copySamples = (
     target[quantity].set(source[quantity], targetIndex),
   );
 };
+
+/** Rounds away the noise digits of a 32-bit float. Adding 0 turns -0 into 0. */
+export const roundMeasurement = (value: number, decimalCount: number): number =>
+  Math.round(value * 10 ** decimalCount) / 10 ** decimalCount + 0;

@@ -1,3 +1,5 @@
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
 import {FLIGHT_EVENT_NAMES} from '../../domain/flights/flightEvent';
 import {
   type RecordedFix,
@@ -8,12 +10,14 @@ import {
 import {MAX_SAMPLE_COUNT} from '../../domain/flights/samples';
 import {type Codec, createCursor, encodeValue} from '../../utils/binary/Codec';
 import {
+  boolean,
   enumeration,
   fixedList,
   list,
   nullable,
   struct,
   text,
+  transform,
 } from '../../utils/binary/compositeCodecs';
 import {concatBytes} from '../../utils/binary/concatBytes';
 import {
@@ -49,11 +53,16 @@ const prefixCodec = struct({
   version: uint8,
 });
 
-const infoCodec: Codec<RecordingInfo> = struct({
+const infoCodec = struct<RecordingInfo>({
   kind: enumeration(RECORDING_KINDS),
   deviceSerial: zeroAsNull(uint32),
   deviceName: text,
   startedAt: zeroAsNull(unixTimeMsCodec),
+  isSimulated: transform<boolean, boolean | undefined>(
+    boolean,
+    Boolean,
+    Boolean,
+  ),
   deploymentConfig: nullable(deploymentConfigCodec),
   events: list(struct({timeMs: int32, name: enumeration(FLIGHT_EVENT_NAMES)})),
 });
@@ -147,3 +156,8 @@ export const decodeRecording = (bytes: Uint8Array): Recording => {
     fixes: decodeFixes(bytes.subarray(fixesOffset)),
   };
 };
+
+/** False when a coordinate or the altitude is missing or outside the range of a fix. */
+export const isStorablePosition = (
+  position: Omit<RecordedFix, 'timeMs'>,
+): boolean => !isError(attempt(encodeFixes, [{...position, timeMs: 0}]));

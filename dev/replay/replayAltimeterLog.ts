@@ -1,0 +1,116 @@
+import {mkdirSync, readFileSync, statSync, writeFileSync} from 'node:fs';
+import {basename, dirname, extname, join, resolve} from 'node:path';
+import {selectFlights} from '../../src/core/flights/flights.selectors';
+import {isCompleteFlight} from '../../src/domain/flights/flight';
+import type {RecordedEvent} from '../../src/domain/flights/flightEvent';
+import type {Recording} from '../../src/domain/flights/recording';
+import {getZipFileName} from '../../src/formats/export/exportFiles';
+import {encodeRecording} from '../../src/formats/recording/recordingCodec';
+import type {TrackerLog} from '../../src/formats/tracks/trackerLog';
+import type {PickedFile} from '../../src/platform/PlatformAdapters';
+import {readPickedFiles} from '../../src/services/flights/readPickedFiles';
+import {UserFacingError} from '../../src/utils/errors';
+import type {AppHarness} from '../harness/AppHarness';
+
+/** Virtual time. The largest recording takes about 30 minutes on the simulated link. */
+const TIMEOUT_MS = 4 * 60 * 60_000;
+
+export interface AltimeterLog {
+  fileName: string;
+  recording: Recording;
+}
+
+export interface ReplayedFlight {
+  apogeeM: number;
+  maxVelMps: number;
+  maxAxialG: number | null;
+  durationS: number;
+  sampleCount: number;
+  events: RecordedEvent[];
+}
+
+/** Reads synchronously, because virtual time would run on during a real read. */
+const pickFile = (harness: AppHarness, filePath: string): PickedFile => ({
+  name: filePath,
+  byteCount: statSync(filePath).size,
+  copyTo: path =>
+    harness.services.adapters.fileStore.writeBytes(
+      path,
+      readFileSync(filePath),
+    ),
+});
+
+/** Reads the files as the app's import does. Rejects with UserFacingError for the first refused file. */
+export const readReplayFiles = async (
+  harness: AppHarness,
+  filePaths: string[],
+): Promise<{altimeterLogs: AltimeterLog[]; trackerLogs: TrackerLog[]}> => {
+  const pickedFiles = filePaths.map(filePath => pickFile(harness, filePath));
+  const files = await harness.waitForResult(
+    readPickedFiles(harness.services.adapters, pickedFiles),
+    TIMEOUT_MS,
+  );
+  const refused = files.find(({error}) => error);
+  if (refused) {
+    throw new UserFacingError(
+      `${basename(refused.fileName)}: ${refused.error?.message}`,
+    );
+  }
+  return {
+    altimeterLogs: files.flatMap(({fileName, log}) =>
+      log?.recording ? [{fileName, recording: log.recording}] : [],
+    ),
+    trackerLogs: files.flatMap(({log}) => log?.trackerLogs ?? []),
+  };
+};
+
+/** Logs of different flights often share a file name, so the zip is named after the directory too. */
+const getZipName = (filePath: string): string =>
+  getZipFileName(
+    `${basename(dirname(resolve(filePath)))}-${basename(filePath, extname(filePath))}`,
+  );
+
+/** Loads the log into a new simulated flight computer, and downloads it over the protocol. */
+export const replayAltimeterLog = async (
+  harness: AppHarness,
+  {fileName, recording}: AltimeterLog,
+  exportDirectory?: string,
+): Promise<ReplayedFlight> => {
+  const {simulation, services} = harness;
+  const serial =
+    Math.max(0, ...simulation.devices.map(device => device.serial)) + 1;
+  const computer = simulation.addFlightComputer({serial});
+  computer.transfers.storeRecording({
+    startedAt: recording.startedAt,
+    bytes: encodeRecording(recording),
+  });
+  await harness.connectDevice(computer);
+  await harness.waitForResult(
+    services.transfers.downloader.downloadAll(),
+    TIMEOUT_MS,
+  );
+  computer.powerOff();
+
+  const flight = selectFlights(harness.getState()).find(
+    ({deviceId}) => deviceId === computer.deviceId,
+  );
+  if (!flight || !isCompleteFlight(flight)) {
+    throw new UserFacingError(
+      `${basename(fileName)}: ${flight?.failureMessage ?? 'The download did not finish.'}`,
+    );
+  }
+  if (exportDirectory !== undefined) {
+    const zipPath = await harness.waitForResult(
+      services.flights.exporter.createExportZip(flight.id),
+      TIMEOUT_MS,
+    );
+    mkdirSync(exportDirectory, {recursive: true});
+    writeFileSync(
+      join(exportDirectory, getZipName(fileName)),
+      harness.phone.storage.requireFile(zipPath),
+    );
+  }
+  const {apogeeM, maxVelMps, maxAxialG, durationS, sampleCount} = flight;
+  const events = flight.eventList.map(({timeMs, name}) => ({timeMs, name}));
+  return {apogeeM, maxVelMps, maxAxialG, durationS, sampleCount, events};
+};

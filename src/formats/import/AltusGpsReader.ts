@@ -1,0 +1,79 @@
+import type {RecordedFix} from '../../domain/flights/recording';
+import type {CsvColumn, CsvHeader} from '../csv/CsvHeader';
+import type {CsvRow} from '../csv/CsvRow';
+import {isStorablePosition} from '../recording/recordingCodec';
+import type {TrackerLogRow} from '../tracks/trackerLog';
+
+const MIN_SATELLITE_COUNT = 4;
+const MIN_YEAR = 2000;
+const MAX_YEAR = 2150;
+const DATE_COLUMNS = ['year', 'month', 'day', 'hour', 'minute', 'second'];
+
+/** Reads the GPS columns of an Altus Metrum log, where each fix repeats on every row until the next. */
+export class AltusGpsReader {
+  readonly rows: TrackerLogRow[] = [];
+  readonly fixes: RecordedFix[] = [];
+
+  private readonly secondColumn: CsvColumn | null;
+  private readonly dateColumns: (CsvColumn | null)[];
+  private readonly valueColumns: (CsvColumn | null)[];
+  private previousSecond: number | null = null;
+
+  constructor(header: CsvHeader) {
+    this.secondColumn = header.findColumn('second');
+    this.dateColumns = DATE_COLUMNS.map(name => header.findColumn(name));
+    this.valueColumns = [
+      ...['locked', 'nsat', 'latitude', 'longitude'].map(name =>
+        header.findColumn(name),
+      ),
+      // The first `altitude` is the barometer's. Data tools rename the second one.
+      header.findColumn('altitude', 1) ?? header.findColumn('altitude.1'),
+    ];
+  }
+
+  /** Unix time at which the log's own time is 0; null without a fix. */
+  get timeOrigin(): number | null {
+    // The first fix is older than its row, so a later one is more exact.
+    const index = Math.min(1, this.fixes.length - 1);
+    const row = this.rows[index];
+    const fix = this.fixes[index];
+    return row && fix ? row.timeMs - fix.timeMs : null;
+  }
+
+  readRow(row: CsvRow, timeMs: number): void {
+    const second = row.readOptionalNumber(this.secondColumn);
+    if (second === null || second === this.previousSecond) {
+      return;
+    }
+    this.previousSecond = second;
+    const readNumber = (column: CsvColumn | null) =>
+      row.readOptionalNumber(column) ?? NaN;
+    const [year = NaN, month = NaN, ...dayAndTime] =
+      this.dateColumns.map(readNumber);
+    const [locked, satelliteCount = 0, lat = NaN, lon = NaN, altitudeM = NaN] =
+      this.valueColumns.map(readNumber);
+    const fixTimeMs = Date.UTC(year, month - 1, ...dayAndTime);
+    const position = {lat, lon, altitudeM};
+    const isGoodFix =
+      locked !== 0 &&
+      satelliteCount >= MIN_SATELLITE_COUNT &&
+      (lat !== 0 || lon !== 0) &&
+      isStorablePosition(position) &&
+      fixTimeMs > (this.rows.at(-1)?.timeMs ?? Date.UTC(MIN_YEAR, 0)) &&
+      fixTimeMs < Date.UTC(MAX_YEAR, 0);
+    if (isGoodFix) {
+      this.fixes.push({...position, timeMs});
+      this.rows.push({
+        ...position,
+        timeMs: fixTimeMs,
+        fix: '3d',
+        satelliteCount,
+        verticalSpeedMps: null,
+        horizontalSpeedMps: null,
+        batteryV: null,
+        rssiDbm: null,
+        groundStation: null,
+      });
+    }
+  }
+}

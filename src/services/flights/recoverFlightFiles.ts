@@ -1,0 +1,65 @@
+import noop from 'lodash/noop';
+import type {FileStore} from '../../platform/FileStore';
+import {
+  FLIGHTS_DIRECTORY,
+  OVERVIEW_EXTENSION,
+  RECORDING_EXTENSION,
+} from './FlightFiles';
+import type {FlightIndex} from './FlightIndex';
+import {storeUniqueFlight} from './storeUniqueFlight';
+
+const RECOVERED_FLIGHT_NAME = 'Recovered flight';
+
+/** Only a file that is provably cut short or no recording is incomplete; a read error proves nothing. */
+const isIncompleteRecording = (index: FlightIndex, path: string) =>
+  index.files.openRecording(path).then(
+    () => false,
+    (error: unknown) => error instanceof RangeError,
+  );
+
+/** Deletes the files that no flight refers to, except complete recordings, whose paths it returns. */
+export const deleteOrphanedFiles = async (
+  index: FlightIndex,
+  fileStore: FileStore,
+): Promise<string[]> => {
+  const knownPaths = new Set(
+    index.flights.flatMap(({samplesFile}) => [
+      samplesFile,
+      samplesFile + OVERVIEW_EXTENSION,
+    ]),
+  );
+  const recordingPaths: string[] = [];
+  for (const name of await fileStore.listDirectory(FLIGHTS_DIRECTORY)) {
+    const path = `${FLIGHTS_DIRECTORY}/${name}`;
+    if (knownPaths.has(path)) {
+      continue;
+    }
+    if (
+      path.endsWith(RECORDING_EXTENSION) &&
+      !(await isIncompleteRecording(index, path))
+    ) {
+      recordingPaths.push(path);
+    } else {
+      await fileStore.deletePath(path);
+    }
+  }
+  return recordingPaths;
+};
+
+const recoverRecording = async (index: FlightIndex, path: string) => {
+  const identity = index.createIdentity(RECOVERED_FLIGHT_NAME, {
+    type: 'recovered',
+  });
+  const flight = await index.buildFlightFromFile(identity, path);
+  await storeUniqueFlight(index, flight);
+};
+
+/** Lists complete recordings that have no metadata. One that cannot be read is kept for a later release. */
+export const recoverRecordings = async (
+  index: FlightIndex,
+  paths: string[],
+): Promise<void> => {
+  for (const path of paths) {
+    await recoverRecording(index, path).catch(noop);
+  }
+};
