@@ -1,5 +1,8 @@
+import type {Generation} from '../devices/device';
+
 export const CHANNEL_PLANS = ['original', 'planB', 'hop240'] as const;
 export type ChannelPlan = (typeof CHANNEL_PLANS)[number];
+const ORIGINAL_PLANS: readonly ChannelPlan[] = ['original'];
 
 export const CHANNEL_PLAN_DETAILS: Record<
   ChannelPlan,
@@ -33,3 +36,20 @@ export const isSameChannel = (a: RadioChannel, b: RadioChannel): boolean =>
 
 export const formatRadioChannel = ({plan, channel}: RadioChannel): string =>
   `${CHANNEL_PLAN_DETAILS[plan].label} ${channel}`;
+
+/** The plans that devices of all of these generations share. */
+export const getSharedPlans = (
+  generations: readonly Generation[],
+): readonly ChannelPlan[] =>
+  generations.includes('original') ? ORIGINAL_PLANS : CHANNEL_PLANS;
+
+/** Returns null unless `text` is the number of one of the plan's channels. */
+export const parseChannel = (
+  plan: ChannelPlan,
+  text: string,
+): RadioChannel | null => {
+  const channel = /^\s*\d+\s*$/.test(text) ? Number(text) : 0;
+  return channel >= 1 && channel <= CHANNEL_PLAN_DETAILS[plan].channelCount
+    ? {plan, channel}
+    : null;
+};

@@ -1,0 +1,98 @@
+import {
+  ButtonRow,
+  Card,
+  ChecklistRow,
+  PillButton,
+  ScreenLayout,
+  StateMessage,
+} from '../../components';
+import type {Device} from '../../domain/devices/device';
+import type {
+  ChannelChange,
+  ChannelReadBack,
+} from '../../domain/radio/channelChange';
+import {
+  formatRadioChannel,
+  isSameChannel,
+  type RadioChannel,
+} from '../../domain/radio/channelPlans';
+import {describeChannelChange} from '../../domain/radio/describeChannelChange';
+import {WaitingForChannelNotice} from '../shared/radio/WaitingForChannelNotice';
+
+interface Props {
+  device: Device;
+  change: ChannelChange;
+  onChangeAgain: () => void;
+  onDone: () => void;
+}
+
+const ReadBackRow = ({
+  readBack,
+  requested,
+}: {
+  readBack: ChannelReadBack;
+  requested: RadioChannel;
+}) =>
+  readBack.state === null ? (
+    <ChecklistRow
+      tone="unknown"
+      label={readBack.name}
+      detail={readBack.failureMessage}
+      statusLabel="Unknown"
+    />
+  ) : (
+    <ChecklistRow
+      tone={isSameChannel(readBack.state, requested) ? 'good' : 'caution'}
+      label={readBack.name}
+      statusLabel={formatRadioChannel(readBack.state)}
+    />
+  );
+
+export const ChangeResult = ({
+  device,
+  change,
+  onChangeAgain,
+  onDone,
+}: Props) => {
+  const {requested, readBacks} = change;
+  const isStationMissing =
+    device.kind === 'tracker' &&
+    readBacks.length === 1 &&
+    readBacks[0]?.state !== null;
+  return (
+    <ScreenLayout
+      title="Change channel"
+      subtitle={device.name}
+      footer={
+        <ButtonRow>
+          <PillButton
+            label="Change again"
+            variant="outline"
+            onPress={onChangeAgain}
+          />
+          <PillButton label="Done" onPress={onDone} />
+        </ButtonRow>
+      }>
+      <WaitingForChannelNotice trackerId={device.id} hidesAction />
+      <Card>
+        <StateMessage {...describeChannelChange(change)} />
+      </Card>
+      <Card title="Read back">
+        {readBacks.map(readBack => (
+          <ReadBackRow
+            key={readBack.deviceId}
+            readBack={readBack}
+            requested={requested}
+          />
+        ))}
+        {isStationMissing && (
+          <ChecklistRow
+            tone="caution"
+            label="No ground station connected"
+            detail="Connect it before you fly. The tracker page then offers to retune it."
+          />
+        )}
+      </Card>
+    </ScreenLayout>
+  );
+};

@@ -1,0 +1,75 @@
+import clamp from 'lodash/clamp';
+import {StyleSheet, View} from 'react-native';
+import {AppText, IconButton, PillButton, TextField} from '../../components';
+import {
+  CHANNEL_PLAN_DETAILS,
+  formatRadioChannel,
+} from '../../domain/radio/channelPlans';
+import {SPACING} from '../../theme';
+import {PlanToggle} from '../shared/radio/PlanToggle';
+import type {ChannelChoice} from './useChannelChoice';
+
+export const ChannelPicker = ({choice}: {choice: ChannelChoice}) => {
+  const {plans, plan, channel, suggestion} = choice;
+  const {channelCount} = CHANNEL_PLAN_DETAILS[plan];
+  const stepChannel = (step: number) =>
+    choice.setText(
+      String(clamp((channel?.channel ?? 0) + step, 1, channelCount)),
+    );
+
+  return (
+    <>
+      <PlanToggle plans={plans} value={plan} onChange={choice.setPlan} />
+      {plans.length === 1 && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          One end of the link is original generation, so only the Original plan
+          is offered.
+        </AppText>
+      )}
+      <View style={styles.stepper}>
+        <View style={styles.field}>
+          <TextField
+            label={`Channel, 1 to ${channelCount}`}
+            value={choice.text}
+            onChangeText={choice.setText}
+            keyboardType="number-pad"
+            returnKeyType="done"
+            maxLength={3}
+            selectTextOnFocus
+          />
+        </View>
+        <View style={styles.buttons}>
+          <IconButton
+            icon="minus"
+            label="Previous channel"
+            onPress={() => stepChannel(-1)}
+          />
+          <IconButton
+            icon="plus"
+            label="Next channel"
+            onPress={() => stepChannel(1)}
+          />
+        </View>
+      </View>
+      {channel === null && (
+        <AppText variant="caption" color="danger" role="alert">
+          Enter a channel from 1 to {channelCount}.
+        </AppText>
+      )}
+      {suggestion !== null && suggestion.channel !== channel?.channel && (
+        <PillButton
+          variant="outline"
+          icon="auto-fix"
+          label={`Use suggested ${formatRadioChannel(suggestion)}`}
+          onPress={choice.acceptSuggestion}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  stepper: {flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm},
+  field: {flex: 1},
+  buttons: {flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.xs},
+});

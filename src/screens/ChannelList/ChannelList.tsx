@@ -1,0 +1,114 @@
+import {useMemo, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {PillButton, ScreenLayout, SwitchRow} from '../../components';
+import {
+  selectDevices,
+  selectIsConnected,
+} from '../../core/devices/devices.selectors';
+import {
+  selectChannelScan,
+  selectOwnChannel,
+} from '../../core/radio/radio.selectors';
+import type {Device} from '../../domain/devices/device';
+import {
+  formatRadioChannel,
+  getSharedPlans,
+} from '../../domain/radio/channelPlans';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {SCREEN_MARGIN} from '../../theme';
+import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
+import {MonitoringBanner} from '../shared/radio';
+import {PlanToggle} from '../shared/radio/PlanToggle';
+import {useChannelScan} from '../shared/radio/useChannelScan';
+import {buildChannelRows} from './buildChannelRows';
+import {ChannelRow} from './ChannelRow';
+import {NoActiveChannelsCard} from './NoActiveChannelsCard';
+import {ScanHero} from './ScanHero';
+import {useMonitoring} from './useMonitoring';
+
+export const ChannelList = ({groundStation}: {groundStation: Device}) => {
+  const {id, name, generation} = groundStation;
+  const isConnected = useAppSelector(state => selectIsConnected(state, id));
+  const ownChannel = useAppSelector(state => selectOwnChannel(state, id));
+  const scan = useAppSelector(selectChannelScan);
+  const devices = useAppSelector(selectDevices);
+  const plans = getSharedPlans([generation]);
+  const [plan, setPlan] = useState(ownChannel?.plan ?? 'original');
+  const [showsActiveOnly, setShowsActiveOnly] = useState(false);
+  const scanning = useChannelScan(id, plan);
+  const monitoring = useMonitoring(id, plan);
+
+  const rows = useMemo(
+    () =>
+      buildChannelRows({plan, scan, ownChannel, devices}).filter(
+        ({useType}) => !showsActiveOnly || useType === 'active',
+      ),
+    [plan, scan, ownChannel, devices, showsActiveOnly],
+  );
+
+  const footer = scanning.isRunning ? (
+    <PillButton
+      label="Cancel scan"
+      icon="close"
+      variant="outline"
+      onPress={scanning.cancelScan}
+    />
+  ) : (
+    <PillButton
+      label={scan === null ? 'Scan channels' : 'Scan again'}
+      icon="radar"
+      disabled={!isConnected}
+      onPress={scanning.startScan}
+    />
+  );
+
+  return (
+    <ScreenLayout
+      title="Channel list"
+      subtitle={
+        ownChannel ? `${name} · ${formatRadioChannel(ownChannel)}` : name
+      }
+      mode="fixed"
+      footer={footer}>
+      <FlatList
+        data={rows}
+        keyExtractor={({channel}) => String(channel)}
+        renderItem={({item}) => (
+          <ChannelRow
+            {...item}
+            canMonitor={isConnected}
+            isTuning={item.channel === monitoring.pendingChannel}
+            onMonitor={monitoring.monitorChannel}
+          />
+        )}
+        windowSize={7}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.rows}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ConnectionNotice deviceId={id} />
+            <MonitoringBanner />
+            <ScanHero scan={scan} plans={plans}>
+              <PlanToggle plans={plans} value={plan} onChange={setPlan} />
+              <SwitchRow
+                label="Active channels only"
+                value={showsActiveOnly}
+                onChange={setShowsActiveOnly}
+              />
+            </ScanHero>
+          </View>
+        }
+        ListEmptyComponent={<NoActiveChannelsCard scan={scan} plan={plan} />}
+      />
+      {scanning.dialog}
+      {monitoring.dialog}
+    </ScreenLayout>
+  );
+};
+
+const ROW_GAP = 6;
+
+const styles = StyleSheet.create({
+  header: {gap: SCREEN_MARGIN, marginBottom: SCREEN_MARGIN - ROW_GAP},
+  rows: {gap: ROW_GAP},
+});

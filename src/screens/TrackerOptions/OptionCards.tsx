@@ -1,0 +1,163 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Banner,
+  Card,
+  IconAvatar,
+  type IconName,
+  StateMessage,
+  SwitchRow,
+} from '../../components';
+import {selectIsConnected} from '../../core/devices/devices.selectors';
+import {selectTrackerOptions} from '../../core/radio/radio.selectors';
+import type {Device} from '../../domain/devices/device';
+import type {TrackerOptions} from '../../domain/radio/trackerOptions';
+import {useAppSelector} from '../../hooks/storeHooks';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useServices} from '../../hooks/useServices';
+import {SPACING} from '../../theme';
+import {getUserMessage} from '../../utils/errors';
+import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
+
+type OptionName = keyof TrackerOptions;
+
+const OPTIONS: {
+  name: OptionName;
+  icon: IconName;
+  label: string;
+  explanation: string;
+}[] = [
+  {
+    name: 'isRelayEnabled',
+    icon: 'access-point-network',
+    label: 'Over-the-horizon relay',
+    explanation:
+      'Forwards the position of another tracker on this channel that the ground station cannot hear, such as one down behind a hill. Those positions are labelled Relayed.',
+  },
+  {
+    name: 'isRecordingEnabled',
+    icon: 'record-rec',
+    label: 'On-board recording',
+    explanation:
+      'Keeps the whole track in the tracker, including what the radio missed. Download it from Recordings after the flight.',
+  },
+  {
+    name: 'isSimulatingFlight',
+    icon: 'flask-outline',
+    label: 'Simulated flight',
+    explanation:
+      'Sends a practice flight to try the pointer, map and voice. It is labelled Simulated and never replaces the real last known position.',
+  },
+];
+
+/** Reads the options whenever the tracker is connected and they are unknown. */
+const useTrackerOptions = (deviceId: string) => {
+  const {optionsEditor} = useServices().radio;
+  const isConnected = useAppSelector(state =>
+    selectIsConnected(state, deviceId),
+  );
+  const options = useAppSelector(state =>
+    selectTrackerOptions(state, deviceId),
+  );
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const shouldRead = isConnected && options === null && failureMessage === null;
+
+  useEffect(() => {
+    if (shouldRead) {
+      optionsEditor
+        .readOptions(deviceId)
+        .catch((error: unknown) =>
+          setFailureMessage(getUserMessage(error, 'Try again.')),
+        );
+    }
+  }, [deviceId, optionsEditor, shouldRead]);
+
+  return {
+    isConnected,
+    options,
+    failureMessage,
+    retryRead: () => setFailureMessage(null),
+  };
+};
+
+export const OptionCards = ({tracker}: {tracker: Device}) => {
+  const {optionsEditor} = useServices().radio;
+  const {isConnected, options, failureMessage, retryRead} = useTrackerOptions(
+    tracker.id,
+  );
+  const [changingName, setChangingName] = useState<OptionName | null>(null);
+  const change = useAsyncAction((name: OptionName, value: boolean) => {
+    setChangingName(name);
+    return optionsEditor.changeOptions(tracker.id, {[name]: value});
+  }, 'The option was not changed.');
+
+  if (!isConnected) {
+    return (
+      <>
+        <ConnectionNotice deviceId={tracker.id} />
+        <Card>
+          <StateMessage
+            icon="tune"
+            title="Connect to see the options"
+            message="Relay, on-board recording and simulated flight are set over Bluetooth."
+          />
+        </Card>
+      </>
+    );
+  }
+  if (options === null) {
+    return (
+      <Card>
+        {failureMessage === null ? (
+          <StateMessage isLoading title="Reading the options" />
+        ) : (
+          <StateMessage
+            tone="danger"
+            title="Could not read the options"
+            message={failureMessage}
+            action={{label: 'Try again', icon: 'refresh', onPress: retryRead}}
+          />
+        )}
+      </Card>
+    );
+  }
+
+  const describeState = (name: OptionName): string => {
+    if (change.isBusy && name === changingName) {
+      return 'Saving to the tracker';
+    }
+    return options[name] ? 'On' : 'Off';
+  };
+  return OPTIONS.map(({name, icon, label, explanation}) => (
+    <Card key={name}>
+      <View style={styles.row}>
+        <IconAvatar icon={icon} />
+        <View style={styles.fill}>
+          <SwitchRow
+            label={label}
+            description={describeState(name)}
+            value={options[name]}
+            disabled={change.isBusy}
+            onChange={value => change.run(name, value)}
+          />
+        </View>
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {explanation}
+      </AppText>
+      {name === 'isSimulatingFlight' && options[name] && (
+        <Banner
+          tone="caution"
+          title="Switch this off before you fly"
+          message="The tracker does not send its real position while it simulates."
+        />
+      )}
+    </Card>
+  ));
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  fill: {flex: 1},
+});

@@ -1,0 +1,28 @@
+import {Card, ScreenLayout, StateMessage} from '../../components';
+import type {ScreenProps} from '../../navigation/routes';
+import {RadioDeviceScreen} from '../shared/radio/RadioDeviceScreen';
+import {OptionCards} from './OptionCards';
+
+const TITLE = 'Tracker options';
+
+export const TrackerOptionsScreen = ({
+  route,
+}: ScreenProps<'TrackerOptions'>) => (
+  <RadioDeviceScreen title={TITLE} deviceId={route.params.deviceId}>
+    {device => (
+      <ScreenLayout title={TITLE} subtitle={device.name}>
+        {device.kind === 'tracker' && device.generation === 'original' ? (
+          <OptionCards tracker={device} />
+        ) : (
+          <Card>
+            <StateMessage
+              icon="tune"
+              title="No options to set"
+              message="Only original-generation trackers have extra options."
+            />
+          </Card>
+        )}
+      </ScreenLayout>
+    )}
+  </RadioDeviceScreen>
+);

@@ -1,0 +1,3 @@
+export {ClockSyncNotice} from './ClockSyncNotice';
+export {MonitoringBanner} from './MonitoringBanner';
+export {RadioNotices} from './RadioNotices';
