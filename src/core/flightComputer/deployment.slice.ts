@@ -10,6 +10,8 @@ interface CachedDeployment {
   firmwareBuild: number;
   /** False from a connect or the start of a write until the next read. */
   isCurrent: boolean;
+  /** True from a firmware update until the next write, because a change can appear only after a power cycle. */
+  hasUpdateSinceWrite: boolean;
   /** What the device held before a firmware update changed it, until the user reviews the difference. */
   configBeforeUpdate: DeploymentConfig | null;
 }
@@ -45,18 +47,29 @@ export const deploymentSlice = createSlice({
     ) => {
       const {deviceId, config, firmwareBuild} = action.payload;
       const cached = state.byDeviceId[deviceId];
-      const isNewBuild = cached && cached.firmwareBuild !== firmwareBuild;
+      const hasUpdateSinceWrite =
+        cached !== undefined &&
+        (cached.hasUpdateSinceWrite || cached.firmwareBuild !== firmwareBuild);
       const baseline =
-        cached?.configBeforeUpdate ?? (isNewBuild ? cached.config : null);
+        cached?.configBeforeUpdate ??
+        (hasUpdateSinceWrite ? cached.config : null);
       state.byDeviceId[deviceId] = {
         config,
         firmwareBuild,
         isCurrent: true,
+        hasUpdateSinceWrite,
         configBeforeUpdate: isEqual(baseline, config) ? null : baseline,
       };
     },
     configWriteStarted: (state, {payload}: PayloadAction<{deviceId: string}>) =>
-      updateEntry(state, payload.deviceId, {isCurrent: false}),
+      updateEntry(state, payload.deviceId, {
+        isCurrent: false,
+        hasUpdateSinceWrite: false,
+      }),
+    firmwareUpdateStarted: (
+      state,
+      {payload}: PayloadAction<{deviceId: string}>,
+    ) => updateEntry(state, payload.deviceId, {hasUpdateSinceWrite: true}),
     updateChangesReviewed: (
       state,
       {payload}: PayloadAction<{deviceId: string}>,
@@ -73,5 +86,9 @@ export const deploymentSlice = createSlice({
   },
 });
 
-export const {configRead, configWriteStarted, updateChangesReviewed} =
-  deploymentSlice.actions;
+export const {
+  configRead,
+  configWriteStarted,
+  firmwareUpdateStarted,
+  updateChangesReviewed,
+} = deploymentSlice.actions;

@@ -3,6 +3,7 @@ import {selectIsDeploymentConfigCurrent} from '../../core/flightComputer/deploym
 import {
   configRead,
   configWriteStarted,
+  firmwareUpdateStarted,
   updateChangesReviewed,
 } from '../../core/flightComputer/deployment.slice';
 import type {DeploymentConfig} from '../../domain/flightComputer/deploymentConfig';
@@ -91,9 +92,10 @@ export class DeploymentService implements Startable {
 
   /** Persists the settings that a read after the firmware update is compared with. */
   async saveConfigBeforeUpdate(deviceId: string): Promise<void> {
-    const {connections, saveState} = this.context;
+    const {store, connections, saveState} = this.context;
     if (hasDeploymentConfig(connections.requireConnection(deviceId))) {
       await this.readConfig(deviceId);
+      store.dispatch(firmwareUpdateStarted({deviceId}));
       await saveState();
     }
   }
