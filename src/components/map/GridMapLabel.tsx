@@ -22,7 +22,7 @@ export const GridMapLabel = ({label}: {label: PlacedLabel}) => {
         variant={label.marker ? 'label' : 'caption'}
         color={getLabelColor(label)}
         numberOfLines={1}
-        ellipsizeMode="middle"
+
         maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
         style={styles.text}>
         {label.text}

@@ -21,11 +21,13 @@ import {
 } from './placeLabels';
 
 const MIN_GRID_SPACING = 48;
-const MIN_RING_SPACING = 100;
+const MIN_RING_SPACING = 80;
 const LEGEND_SIZE = {width: 180, height: 56};
 const LABEL_PADDING = 16;
 const LABEL_HEIGHT = 20;
-const MAX_LABEL_WIDTH = 200;
+const MAX_LABEL_WIDTH = 260;
+const TRAIL_SAMPLE_COUNT = 40;
+const TRAIL_SAMPLE_SIZE = {width: 4, height: 4};
 
 /** The first kind is labelled first and drawn on top. */
 const MARKER_PRIORITY = Object.keys(MARKER_SIZES);
@@ -98,7 +100,7 @@ const placeMarkers = (
     };
   });
 
-/** Outside the search circle if there is room, else beside the marker, else a row further out. */
+/** Outside the search circle if there is room, else beside the marker, else clear of any marker that covers it. */
 const requestMarkerLabel = (marker: PlacedMarker, fontScale: number) => {
   const size = estimateLabelSize(marker.label, fontScale);
   const radius = marker.frame.width / 2;
@@ -109,9 +111,23 @@ const requestMarkerLabel = (marker: PlacedMarker, fontScale: number) => {
     candidates: [
       Math.max(marker.circleRadius, radius),
       radius,
-      radius + size.height,
-    ].flatMap(distance => getFramesAround(marker.point, distance, size)),
+      MARKER_SIZES.tracker / 2 + size.height + 1,
+    ].flatMap(distance =>
+      getFramesAround(
+        marker.point,
+        distance,
+        size,
+        marker.kind === 'prediction',
+      ),
+    ),
   };
+};
+
+const sampleTrail = (points: ScreenPoint[]): Rectangle[] => {
+  const stride = Math.ceil(points.length / TRAIL_SAMPLE_COUNT);
+  return points
+    .filter((_, index) => index % stride === 0)
+    .map(point => createCenteredRectangle(point, TRAIL_SAMPLE_SIZE));
 };
 
 /** Everything that GridMap draws, in points. */
@@ -144,6 +160,7 @@ export const layOutGridMap = (
       : []
   ).map(({label, arc}) => ({label, points: arc.map(project)}));
 
+  const trailPoints = content.trail.map(project);
   const legendFrame = {
     x: 0,
     y: area.y + area.height - LEGEND_SIZE.height,
@@ -162,6 +179,7 @@ export const layOutGridMap = (
       })),
     ],
     [legendFrame, ...visibleMarkers.map(({frame}) => frame)],
+    sampleTrail(trailPoints),
     area,
   );
 
@@ -173,7 +191,7 @@ export const layOutGridMap = (
     ringPath: rings
       .map(({points}) => createPolylinePath(points, size))
       .join(''),
-    trailPath: createPolylinePath(content.trail.map(project), size),
+    trailPath: createPolylinePath(trailPoints, size),
     predictedPath: createPolylinePath(content.predictedPath.map(project), size),
     circles: markers.filter(({circleRadius}) => circleRadius > 0),
     markers: visibleMarkers,

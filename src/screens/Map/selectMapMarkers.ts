@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import unionBy from 'lodash/unionBy';
 import type {MapMarker} from '../../components/map/MapViewProps';
 import {selectDisplayTimeMs} from '../../core/clock.selectors';
@@ -15,6 +16,9 @@ import {formatAge, formatDuration} from '../../domain/format';
 import type {GeoPoint} from '../../domain/geo';
 import {getTrackerReadout} from '../../domain/recovery/trackerReadout';
 import type {TrackerState} from '../../domain/tracking/trackerState';
+
+const shortenName = (name: string): string =>
+  truncate(name, {length: 16, omission: '…'});
 
 const createMarker = (
   position: GeoPoint | null | undefined,
@@ -35,7 +39,7 @@ const selectTrackerMarkers = (
   tracker: TrackerState,
 ): MapMarker[] => {
   const {serial, track} = tracker;
-  const name = selectTrackerName(state, serial);
+  const name = shortenName(selectTrackerName(state, serial));
   const {staleAgeMs, timeToLandingMs} = getTrackerReadout(
     tracker,
     selectDisplayTimeMs(state),
@@ -99,7 +103,7 @@ export const selectMapMarkers = (
     createMarker(selectCurrentStationFix(state, id), {
       id,
       kind: 'groundStation',
-      label: name,
+      label: shortenName(name),
     }),
   ),
 ];

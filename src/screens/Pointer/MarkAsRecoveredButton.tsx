@@ -29,7 +29,7 @@ export const MarkAsRecoveredButton = ({
     <>
       <PillButton
         label="Mark as recovered"
-        icon="check-circle-outline"
+        icon={variant === 'text' ? 'check-circle-outline' : undefined}
         variant={variant}
         onPress={() => setIsConfirming(true)}
       />

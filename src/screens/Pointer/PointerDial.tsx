@@ -63,9 +63,9 @@ export const PointerDial = ({
         <Svg width="100%" height="100%" viewBox={DIAL_VIEW_BOX}>
           {mode === 'arrow' && (
             <>
-              <Path d="M0-60 36 47 0 26-36 47Z" fill={color} />
+              <Path d="M0-61 30 50 0 31-30 50Z" fill={color} />
               <Path
-                d="M0-60 36 47 0 26Z"
+                d="M0-61 30 50 0 31Z"
                 fill={colors.onHeader}
                 opacity={0.5}
               />

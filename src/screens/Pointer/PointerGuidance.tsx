@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {Banner, type Reading, TileRow, ValueTile} from '../../components';
 import {
   formatAngle,
@@ -11,6 +11,7 @@ import type {GeoPoint} from '../../domain/geo';
 import {
   isApproaching,
   isPositionTooCoarse,
+  isTargetNear,
 } from '../../domain/recovery/approach';
 import type {PointerTarget} from '../../domain/recovery/pointerTargets';
 import type {SightLine} from '../../domain/recovery/sightLine';
@@ -19,6 +20,7 @@ import {getLinkState} from '../../domain/tracking/radioLink';
 import type {TrackerView} from '../../hooks/recovery/useTrackerView';
 import {useUnits} from '../../hooks/storeHooks';
 import {LocationNotice} from '../shared/recovery/LocationNotice';
+import {LostInAirBanner} from '../shared/recovery/LostInAirBanner';
 import {PointerHero} from './PointerHero';
 import {SignalTrendRow} from './SignalTrendRow';
 import {useHeading} from './useHeading';
@@ -28,7 +30,7 @@ interface PointerGuidanceProps {
   target: PointerTarget;
   sightLine: SightLine;
   view: TrackerView | null;
-  /** The target picker, with its notice. */
+  /** The target picker. */
   children: ReactNode;
 }
 
@@ -39,6 +41,16 @@ const NEAR_MESSAGES = {
   entered: 'The target is near',
 };
 
+const useIsNear = (sightLine: SightLine): boolean => {
+  const [wasNear, setWasNear] = useState(false);
+  const isNear = isTargetNear(sightLine, wasNear);
+  if (isNear !== wasNear) {
+    setWasNear(isNear);
+  }
+  return isNear;
+};
+
+/** Null for a rocket that is flying overhead. */
 const getNearMessage = ({kind}: PointerTarget, view: TrackerView | null) => {
   if (kind === 'rocket' && view && isAirborne(view.readout.phase)) {
     return view.readout.isLostInAir ? 'It was last seen above here' : null;
@@ -77,6 +89,14 @@ export const PointerGuidance = ({
 }: PointerGuidanceProps) => {
   const units = useUnits();
   const heading = useHeading(origin);
+  const nearMessage = useIsNear(sightLine)
+    ? getNearMessage(target, view)
+    : null;
+  const hasNotice =
+    heading.isCompassUnavailable ||
+    isPositionTooCoarse(sightLine) ||
+    sightLine.originKind !== 'phone' ||
+    view?.readout.isLostInAir === true;
   const link = view?.tracker.link;
   const isClosingIn =
     target.kind === 'rocket' &&
@@ -88,9 +108,11 @@ export const PointerGuidance = ({
       target={target}
       sightLine={sightLine}
       heading={heading}
-      nearMessage={getNearMessage(target, view)}
+      nearMessage={nearMessage}
+      isCompact={hasNotice}
       units={units}>
-      {heading.isCompassUnavailable && (
+      {view && <LostInAirBanner view={view} />}
+      {heading.isCompassUnavailable && nearMessage === null && (
         <Banner
           tone="info"
           icon={heading.trueDeg === null ? 'compass-off-outline' : 'walk'}
@@ -117,16 +139,18 @@ export const PointerGuidance = ({
         getLinkState(link, view.nowMs) === 'connected' && (
           <SignalTrendRow link={link} nowMs={view.nowMs} />
         )}
-      <TileRow>
-        <ValueTile
-          label="Bearing"
-          quantity={formatBearing(sightLine.bearingDeg)}
-          ageMs={target.kind === 'rocket' ? target.staleAgeMs : null}
-        />
-        {getTargetReadings(target, sightLine, view, units).map(reading => (
-          <ValueTile key={reading.label} {...reading} />
-        ))}
-      </TileRow>
+      {nearMessage === null && (
+        <TileRow>
+          <ValueTile
+            label="Bearing"
+            quantity={formatBearing(sightLine.bearingDeg)}
+            ageMs={target.kind === 'rocket' ? target.staleAgeMs : null}
+          />
+          {getTargetReadings(target, sightLine, view, units).map(reading => (
+            <ValueTile key={reading.label} {...reading} />
+          ))}
+        </TileRow>
+      )}
       {children}
       <LocationNotice variant="banner" />
     </PointerHero>

@@ -1,4 +1,5 @@
-import {type ReactNode, useState} from 'react';
+import upperFirst from 'lodash/upperFirst';
+import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   AppText,
@@ -9,15 +10,18 @@ import {
   useColumnWidth,
 } from '../../components';
 import {
-  formatAge,
+  formatElapsedTime,
   formatBearing,
   formatDistance,
   spellCompassPoint,
 } from '../../domain/format';
-import {isTargetNear} from '../../domain/recovery/approach';
+
 import {ORIGIN_LABELS} from '../../domain/recovery/origin';
 import {formatTurn, getTurnDeg} from '../../domain/recovery/pointer';
-import type {PointerTarget} from '../../domain/recovery/pointerTargets';
+import {
+  type PointerTarget,
+  TARGET_LABELS,
+} from '../../domain/recovery/pointerTargets';
 import type {SightLine} from '../../domain/recovery/sightLine';
 import type {UnitSystem} from '../../domain/settings';
 import {COMPACT_MAX_FONT_SCALE, SPACING} from '../../theme';
@@ -28,8 +32,10 @@ interface PointerHeroProps {
   target: PointerTarget;
   sightLine: SightLine;
   heading: Heading;
-  /** What to say within the GPS error; null when the target is overhead and cannot be near. */
+  /** Set within the GPS error, where it replaces the direction. */
   nearMessage: string | null;
+  /** Shrinks the dial to make room for a notice in the card. */
+  isCompact: boolean;
   units: UnitSystem;
   /** The content of the card that the dial overlaps. */
   children: ReactNode;
@@ -37,17 +43,9 @@ interface PointerHeroProps {
 
 const CARD_OVERLAP = 44;
 const DIAL_HEIGHT_RATIO = 0.365;
+const COMPACT_DIAL_HEIGHT_RATIO = 0.29;
 const MAX_DIAL_SIZE = 380;
 const MIN_TALL_WINDOW_HEIGHT = 700;
-
-const useIsNear = (sightLine: SightLine): boolean => {
-  const [wasNear, setWasNear] = useState(false);
-  const isNear = isTargetNear(sightLine, wasNear);
-  if (isNear !== wasNear) {
-    setWasNear(isNear);
-  }
-  return isNear;
-};
 
 const formatInstruction = (
   {bearingDeg}: SightLine,
@@ -62,6 +60,7 @@ export const PointerHero = ({
   sightLine,
   heading,
   nearMessage,
+  isCompact,
   units,
   children,
 }: PointerHeroProps) => {
@@ -69,13 +68,13 @@ export const PointerHero = ({
   const columnWidth = useColumnWidth();
   const dialSize = Math.min(
     columnWidth - 2 * SPACING.lg,
-    height * DIAL_HEIGHT_RATIO,
+    height * (isCompact ? COMPACT_DIAL_HEIGHT_RATIO : DIAL_HEIGHT_RATIO),
     MAX_DIAL_SIZE,
   );
-  const isNear = useIsNear(sightLine) && nearMessage !== null;
+  const isNear = nearMessage !== null;
   const directionMode = heading.trueDeg === null ? 'rose' : 'arrow';
   const mode = isNear ? 'near' : directionMode;
-  useChangeAnnouncement(isNear ? nearMessage : 'Follow the pointer');
+  useChangeAnnouncement(nearMessage ?? 'Follow the pointer');
   const {staleAgeMs} = target;
   const dialTextProps = {
     variant: 'hero',
@@ -101,16 +100,16 @@ export const PointerHero = ({
           color="onGradient"
           align="center"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {isNear ? nearMessage : formatInstruction(sightLine, heading)}
+          {nearMessage ?? formatInstruction(sightLine, heading)}
         </AppText>
         <AppText
           variant="caption"
           color="onGradientSecondary"
           align="center"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {target.kind === 'prediction' ? 'Predicted' : 'Measured'}{' '}
-          {ORIGIN_LABELS[sightLine.originKind]}
-          {staleAgeMs !== null && ` · last fix ${formatAge(staleAgeMs)}`}
+          {upperFirst(ORIGIN_LABELS[sightLine.originKind])} to the{' '}
+          {TARGET_LABELS[target.kind].toLowerCase()}
+          {staleAgeMs !== null && ` · ${formatElapsedTime(staleAgeMs)} old`}
         </AppText>
       </View>
       <PointerDial

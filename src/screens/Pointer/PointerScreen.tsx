@@ -88,7 +88,6 @@ export const PointerScreen = ({navigation, route}: ScreenProps<'Pointer'>) => {
       />
       <MonitoringBanner />
       {targetView && <TrackerSourcePills tracker={targetView.tracker} />}
-      {targetView && <LostInAirBanner view={targetView} />}
     </>
   );
 
@@ -136,6 +135,7 @@ export const PointerScreen = ({navigation, route}: ScreenProps<'Pointer'>) => {
             <LocationNotice variant="page" />
           </Card>
           <Card title={TARGET_LABELS[target.kind]}>
+            {targetView && <LostInAirBanner view={targetView} />}
             {targetView && target.kind === 'rocket' ? (
               <PositionRow view={targetView} position={target.position} />
             ) : (
