@@ -33,7 +33,11 @@ const getAllowedUpwardImports = (layer, upperLayer) => {
     return ['./routes.ts'];
   }
   if (upperLayer === 'components' && layer === 'platform') {
-    return ['./map/MapViewProps.ts', './map/MarkerSymbol.tsx'];
+    return [
+      './map/MapViewProps.ts',
+      './map/MarkerSymbol.tsx',
+      './map/markerSizes.ts',
+    ];
   }
   return [];
 };

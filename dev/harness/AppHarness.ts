@@ -54,6 +54,7 @@ export class AppHarness {
     const killed = new Promise<void>(resolve => {
       process.killed.subscribe(() => {
         services.stop();
+        this.simulation.deviceLink.releaseResources();
         resolve();
       });
     });

@@ -3,11 +3,13 @@ import {App} from '../../src/App';
 import {GridMap} from '../../src/components/map/GridMap';
 import {settingsChanged} from '../../src/core/settings.slice';
 import {navigationRef} from '../../src/navigation/navigationRef';
+import {getUserMessage} from '../../src/utils/errors';
 import {AppHarness} from '../harness/AppHarness';
 import {VirtualClock} from '../harness/VirtualClock';
+import {playLogFile} from '../replay/playLogFile';
 import {DEFAULT_SCENARIO_NAME, SCENARIOS} from '../scenarios/allScenarios';
 import type {Route} from '../scenarios/Scenario';
-import {chooseFiles, downloadFile} from './browserFiles';
+import {chooseFiles, downloadFile, readBrowserFile} from './browserFiles';
 import {emulateFontScale} from './emulateFontScale';
 
 declare global {
@@ -73,6 +75,21 @@ export class PreviewSession {
   async restartApp(): Promise<void> {
     await this.harness.launchApp();
     await this.renderApp(null);
+  }
+
+  /** Plays a tracker log through a simulated ground station. Returns a message for the panel. */
+  async playLog(file: File): Promise<string> {
+    try {
+      const {bytes} = await readBrowserFile(file);
+      const {trackerName, groundStationId} = await playLogFile(
+        this.harness,
+        bytes,
+      );
+      navigationRef.navigate('Tracker', {deviceId: groundStationId});
+      return `Playing ${trackerName}. Liftoff in 10 s.`;
+    } catch (error) {
+      return getUserMessage(error, String(error));
+    }
   }
 
   private async renderApp(route: Route | null): Promise<void> {

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {selectDevice} from '../../src/core/devices/devices.selectors';
 import {
   createRenderHarness,
@@ -65,7 +65,7 @@ describe('Bluetooth explainers', () => {
       simulation.addTracker(),
     );
 
-    harness.simulation.setAdapterState('off');
+    act(() => harness.simulation.setAdapterState('off'));
     await harness.advanceTime(1000);
 
     expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('battery', () => {
     );
 
     await pressControl(/9 V battery/, 'radio');
-    device.dropConnection();
+    act(() => device.dropConnection());
     await harness.advanceTime(5000);
 
     expect(selectDevice(harness.getState(), device.deviceId).batteryType).toBe(

@@ -20,7 +20,7 @@ export const FlightControls = ({session}: {session: PreviewSession}) => {
 
   const playLog = async (file: File | undefined) => {
     if (file) {
-      setLogMessage(await session.playLogFile(file));
+      setLogMessage(await session.playLog(file));
     }
   };
 

@@ -89,7 +89,7 @@ export const DevicesScreen = ({navigation}: ScreenProps<'Devices'>) => {
       <Card>
         <ListRow
           title="Go to coordinates"
-          subtitle="Walk to a position that a teammate shared"
+          subtitle="Walk to a shared position"
           left={
             <Icon name="map-marker-radius-outline" size={28} color="action" />
           }

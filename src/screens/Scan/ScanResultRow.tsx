@@ -51,9 +51,8 @@ export const ScanResultRow = ({result, onOpen}: Props) => {
   const connectDevice = async () => {
     setAttempt('running');
     try {
-      const {identity} = await connections.connectDevice(result);
+      await connections.connectDevice(result);
       setAttempt('none');
-      showToast('good', `${identity.name} is in My devices`);
     } catch (error) {
       setAttempt('failed');
       showToast(

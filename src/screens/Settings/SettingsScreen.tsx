@@ -1,6 +1,7 @@
 import {
   AppText,
   Card,
+  PillButton,
   ScreenLayout,
   SegmentedControl,
   SwitchRow,
@@ -8,6 +9,8 @@ import {
 import {settingsChanged} from '../../core/settings.slice';
 import type {AppSettings, MapStyle, UnitSystem} from '../../domain/settings';
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
+import {useServices} from '../../hooks/useServices';
+import {SpeechEngineNotice} from '../shared/voice/SpeechEngineNotice';
 
 const UNIT_OPTIONS: {value: UnitSystem; label: string}[] = [
   {value: 'metric', label: 'Metric'},
@@ -30,6 +33,7 @@ const MAP_STYLE_OPTIONS: {value: MapStyle; label: string}[] = [
 ];
 
 export const SettingsScreen = () => {
+  const {voice} = useServices();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
   const changeSettings = (changes: Partial<AppSettings>) =>
@@ -52,8 +56,8 @@ export const SettingsScreen = () => {
 
       <Card title="Voice">
         <SwitchRow
-          label="Speak during flight"
-          description="Altitude, speed, distance, bearing and flight events"
+          label="Voice on"
+          description="Readouts, flight events and go-for-launch. A failed Disarm is always spoken."
           value={settings.voiceOn}
           onChange={voiceOn => changeSettings({voiceOn})}
         />
@@ -64,6 +68,13 @@ export const SettingsScreen = () => {
           value={settings.voiceIntervalS}
           onChange={voiceIntervalS => changeSettings({voiceIntervalS})}
         />
+        <PillButton
+          variant="outline"
+          icon="play"
+          label="Play a sample"
+          onPress={() => voice.speakSample()}
+        />
+        <SpeechEngineNotice />
       </Card>
 
       <Card title="Map style">

@@ -1,0 +1,42 @@
+import {ChecklistRow} from '../../../components';
+import type {LaunchReadiness} from '../../../domain/readiness/evaluateLaunchReadiness';
+import type {CheckKind, CheckResult} from '../../../domain/readiness/finding';
+import {joinSentences} from '../../../domain/voice/phrases';
+import type {Tone} from '../../../theme';
+
+const CHECK_LABELS: Record<CheckKind, string> = {
+  continuity: 'Continuity',
+  arming: 'Armed',
+  battery: 'Batteries',
+  gps: 'GPS fix',
+  link: 'Radio link',
+  pad: 'On the pad',
+};
+
+const RESULT_STYLES: Record<CheckResult, {tone: Tone; statusLabel: string}> = {
+  pass: {tone: 'good', statusLabel: 'Go'},
+  warning: {tone: 'caution', statusLabel: 'Check'},
+  unconfirmed: {tone: 'unknown', statusLabel: 'Unknown'},
+  fail: {tone: 'danger', statusLabel: 'No go'},
+};
+
+export const CheckList = ({readiness}: {readiness: LaunchReadiness}) => (
+  <>
+    {readiness.checks.map(({kind, result, reasons}) => (
+      <ChecklistRow
+        key={kind}
+        {...RESULT_STYLES[result]}
+        label={CHECK_LABELS[kind]}
+        detail={joinSentences(reasons)}
+      />
+    ))}
+    {readiness.missingKinds.map(label => (
+      <ChecklistRow
+        key={label}
+        tone="info"
+        label={label}
+        detail="None is ticked as being in this rocket, so it was not checked."
+      />
+    ))}
+  </>
+);
