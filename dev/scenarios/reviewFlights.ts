@@ -3,6 +3,10 @@ import {
   type CompleteFlight,
   isCompleteFlight,
 } from '../../src/domain/flights/flight';
+import {
+  decodeRecording,
+  encodeRecording,
+} from '../../src/formats/recording/recordingCodec';
 import type {AppHarness} from '../harness/AppHarness';
 import type {SimulatedDevice} from '../simulator/devices/SimulatedDevice';
 import {encodeTrackerRecording} from '../simulator/flight/encodeFlightRecordings';
@@ -64,6 +68,7 @@ export const addAltimeterFlight = (
 /** It shares a launch with an altimeter flight that has the default start time. */
 export const addTrackerFlight = (
   harness: AppHarness,
+  {isSimulated = false} = {},
 ): Promise<CompleteFlight> => {
   const tracker = harness.simulation.addTracker({generation: 'original'});
   const rocket = new Rocket(
@@ -73,19 +78,17 @@ export const addTrackerFlight = (
     -HOUR_MS,
   );
   rocket.stop();
+  const recording = decodeRecording(
+    encodeTrackerRecording(rocket, tracker, new SeededRandom(1)),
+  );
   tracker.transfers.storeRecording({
     startedAt: rocket.liftoffAtMs,
-    bytes: encodeTrackerRecording(rocket, tracker, new SeededRandom(1)),
+    bytes: encodeRecording({...recording, isSimulated}),
   });
   return downloadFlight(harness, tracker);
 };
 
-/** Overwrites the flight's recording and every file derived from it. */
-export const corruptFlightFiles = (
-  {phone: {storage}}: AppHarness,
-  flight: CompleteFlight,
-): void =>
-  storage
-    .listFilePaths()
-    .filter(path => path.includes(flight.id))
-    .forEach(path => storage.setFile(path, new Uint8Array(8)));
+export const corruptFlightFile = (
+  harness: AppHarness,
+  {samplesFile}: CompleteFlight,
+): void => harness.phone.storage.setFile(samplesFile, new Uint8Array(8));

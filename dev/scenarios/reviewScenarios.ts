@@ -3,7 +3,7 @@ import type {AppHarness} from '../harness/AppHarness';
 import {
   addAltimeterFlight,
   addTrackerFlight,
-  corruptFlightFiles,
+  corruptFlightFile,
 } from './reviewFlights';
 import type {Route, Scenario} from './Scenario';
 
@@ -64,6 +64,12 @@ export const reviewScenarios: Scenario[] = [
     interactions: {track: app => app.scrollTo('Bearing from pad')},
   },
   {
+    name: 'review-simulated',
+    description: "A tracker's simulated flight",
+    setUp: async harness =>
+      getReviewRoute(await addTrackerFlight(harness, {isSimulated: true})),
+  },
+  {
     name: 'review-aborted',
     description: 'An unstable flight that aborted on tilt, without a date',
     setUp: async harness =>
@@ -99,7 +105,16 @@ export const reviewScenarios: Scenario[] = [
     description: "The flight's file is damaged",
     setUp: async harness => {
       const flight = await addAltimeterFlight(harness);
-      corruptFlightFiles(harness, flight);
+      corruptFlightFile(harness, flight);
+      return getReviewRoute(flight);
+    },
+  },
+  {
+    name: 'review-missing',
+    description: "A tracker flight's file is missing",
+    setUp: async harness => {
+      const flight = await addTrackerFlight(harness);
+      harness.phone.storage.deletePath(flight.samplesFile);
       return getReviewRoute(flight);
     },
   },
@@ -119,7 +134,7 @@ export const reviewScenarios: Scenario[] = [
     description: 'One flight of the launch has a damaged file',
     setUp: async harness => {
       const flight = await addLaunch(harness);
-      corruptFlightFiles(harness, flight);
+      corruptFlightFile(harness, flight);
       return getComparisonRoute(flight);
     },
   },

@@ -8,8 +8,10 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   left?: ReactNode;
-  /** Outside the pressable area, so that it can hold its own control. */
+  /** Inside the pressable area: a chevron, a value or a status. */
   right?: ReactNode;
+  /** Outside the pressable area: a button of its own. */
+  control?: ReactNode;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -19,6 +21,7 @@ export const ListRow = ({
   subtitle,
   left,
   right,
+  control,
   onPress,
   children,
 }: ListRowProps) => {
@@ -34,6 +37,7 @@ export const ListRow = ({
         )}
         {children ? <View style={styles.details}>{children}</View> : null}
       </View>
+      {right}
     </>
   );
   return (
@@ -45,7 +49,7 @@ export const ListRow = ({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {right}
+      {control}
     </View>
   );
 };

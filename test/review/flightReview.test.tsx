@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {
   addTrackerFlight,
-  corruptFlightFiles,
+  corruptFlightFile,
 } from '../../dev/scenarios/reviewFlights';
 import {selectFlight} from '../../src/core/flights/flights.selectors';
 import {formatHeight} from '../../src/domain/format';
@@ -29,7 +29,7 @@ test("a tracker's flight shows its ground track and says why it has no accelerat
 test('a corrupt file leaves the summary and explains the missing charts', async () => {
   const {flight} = await openFlightReview(async harness => {
     const addedFlight = await addShortFlight(harness);
-    corruptFlightFiles(harness, addedFlight);
+    corruptFlightFile(harness, addedFlight);
     return addedFlight;
   });
   const apogee = formatHeight(flight.apogeeM, 'metric').text;
@@ -74,10 +74,17 @@ test('a flight without a date can be moved into a launch and compared', async ()
   await pressControl('Move');
   await pressControl('Compare');
 
-  expect(
-    screen.getByRole('button', {name: /Backup.* m lower/}),
-  ).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', {name: /Booster bay.*Highest/}),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Backup'})).toHaveTextContent(
+    / m lower/,
+  );
+  expect(screen.getByRole('button', {name: 'Booster bay'})).toHaveTextContent(
+    /Highest/,
+  );
+});
+
+test('a simulated flight is labelled as simulated', async () => {
+  await openFlightReview(harness =>
+    addTrackerFlight(harness, {isSimulated: true}),
+  );
+  expect(screen.getByText('Simulated flight')).toBeOnTheScreen();
 });

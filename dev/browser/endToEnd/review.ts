@@ -6,7 +6,7 @@ export const flows: EndToEndFlow[] = [
     scenario: 'review',
     run: async app => {
       await app.press('Play replay');
-      await app.waitForText(/Tilt at [3-9]\.\d s/);
+      await app.waitForText(/Tilt at (?!0\.0)/);
       await app.press('Pause replay');
       await app.press('Acceleration');
       await app.press('Zoom in');

@@ -26,6 +26,10 @@ const CHART_HEIGHT = 196;
 /** The chart's right inset extends into the card's padding. */
 const RIGHT_OVERHANG = SPACING.md;
 
+/** Each line is thinner than the one beneath it, so that equal lines both stay visible. */
+const getStrokeWidth = (lineIndex: number, lineCount: number): number =>
+  lineCount === 1 ? 2.5 : 1.25 + Math.min(lineCount - 1 - lineIndex, 3);
+
 /** Lines over time, as wide as a card's content, with event markers and a cursor. */
 export const TimeChart = memo(
   ({
@@ -57,10 +61,10 @@ export const TimeChart = memo(
             {...layout.size}
             data={createChartRows(layout.lines, range)}
             xKey="timeMs"
-            series={lines.map(({key, color}) => ({
+            series={lines.map(({key, color}, lineIndex) => ({
               yKey: key,
               color,
-              strokeWidth: lines.length === 1 ? 2.5 : 2,
+              strokeWidth: getStrokeWidth(lineIndex, lines.length),
             }))}
             area={lines.length === 1}
             areaFill={{
@@ -90,8 +94,8 @@ export const TimeChart = memo(
               },
             }}
           />
-          <ChartAnnotations layout={layout} markers={markers} />
           <ChartCursor layout={layout} cursorMs={cursorMs} />
+          <ChartAnnotations layout={layout} markers={markers} />
         </View>
       </View>
     );

@@ -1,9 +1,7 @@
 import range from 'lodash/range';
-import sortBy from 'lodash/sortBy';
 import {estimateTextWidth, MIN_FONT_SIZE} from '../../theme/typography';
 import type {ScreenPoint} from '../map/mapProjection';
 import {
-  areOverlapping,
   createCenteredRectangle,
   getFramesAround,
   placeLabels,
@@ -21,7 +19,7 @@ export interface ChartMarker {
 export const MARKER_RADIUS = 4.5;
 const LABEL_HEIGHT = 16;
 /** Markers closer than this share one dot and one label. */
-const MIN_MARKER_DISTANCE = 12;
+const MIN_MARKER_DISTANCE = 16;
 const CURVE_SEGMENT_COUNT = 60;
 
 interface MarkerGroup {
@@ -82,18 +80,15 @@ export const layOutMarkers = (
 ) => {
   const {plot, size} = layout;
   const groups = groupMarkers(markers, layout);
-  const curveBoxes = getCurveBoxes(layout);
   const requests = groups.map(({center, text}) => {
     const labelSize = {
       width: estimateTextWidth(text, MIN_FONT_SIZE) + 6,
       height: LABEL_HEIGHT,
     };
-    const frames = [MARKER_RADIUS + 2, MARKER_RADIUS + LABEL_HEIGHT].flatMap(
-      radius => getFramesAround(center, radius, labelSize),
-    );
-    const candidates = sortBy(frames, frame =>
-      curveBoxes.some(box => areOverlapping(frame, box)),
-    );
+    const candidates = [
+      MARKER_RADIUS + 2,
+      MARKER_RADIUS + LABEL_HEIGHT,
+    ].flatMap(radius => getFramesAround(center, radius, labelSize));
     return {text, candidates};
   });
   const dotSize = {width: 2 * MARKER_RADIUS, height: 2 * MARKER_RADIUS};
@@ -102,6 +97,7 @@ export const layOutMarkers = (
     labels: placeLabels(
       requests,
       groups.map(({center}) => createCenteredRectangle(center, dotSize)),
+      getCurveBoxes(layout),
       {
         x: plot.x,
         y: 0,

@@ -15,10 +15,13 @@ const READOUT_INTERVAL_MS = 100;
  * The time that the charts and the replay share. `cursorMs` drives animations
  * on the UI thread; `timeMs` follows it ten times a second, for text.
  */
-export const useFlightCursor = ({startMs, endMs}: TimeRange) => {
+export const useFlightCursor = (
+  {startMs, endMs}: TimeRange,
+  initialTimeMs = 0,
+) => {
   const firstTimeMs = Math.max(0, startMs);
-  const cursorMs = useSharedValue(firstTimeMs);
-  const [timeMs, setTimeMs] = useState(firstTimeMs);
+  const cursorMs = useSharedValue(Math.max(initialTimeMs, startMs));
+  const [timeMs, setTimeMs] = useState(Math.max(initialTimeMs, startMs));
   const [isPlaying, setIsPlaying] = useState(false);
   const [speed, setSpeed] = useState(1);
 

@@ -15,7 +15,7 @@ interface EventsCardProps {
 
 export const EventsCard = ({flight, units}: EventsCardProps) => {
   const {fontScale} = useWindowDimensions();
-  const columnStyle = {minWidth: 66 * fontScale};
+  const columnStyle = {minWidth: 70 * fontScale, paddingLeft: SPACING.xs};
   const duration = formatDuration(flight.durationS * 1000);
   return (
     <Card
@@ -47,7 +47,7 @@ export const EventsCard = ({flight, units}: EventsCardProps) => {
       ))}
       <Divider />
       <FootNote
-        text={`Times count from liftoff. Heights are above the pad.${
+        text={`Time from liftoff and height above the pad.${
           flight.hasLanded ? '' : ' The recording ends before the landing.'
         }`}
       />

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Hero, RingGauge} from '../../components';
+import {Banner, Hero, RingGauge} from '../../components';
 import type {CompleteFlight} from '../../domain/flights/flight';
 import {
   createQuantity,
@@ -42,6 +42,14 @@ export const FlightHero = ({flight, children}: FlightHeroProps) => {
               quantity: formatAcceleration(flight.maxAxialG),
             }
       }>
+      {flight.isSimulated && (
+        <Banner
+          tone="caution"
+          icon="flask-outline"
+          title="Simulated flight"
+          message="The tracker made up this flight for practice. The rocket did not fly."
+        />
+      )}
       {children}
     </Hero>
   );

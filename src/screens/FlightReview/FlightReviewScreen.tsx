@@ -1,10 +1,4 @@
-import {
-  Banner,
-  Card,
-  DetailRow,
-  ScreenLayout,
-  StateMessage,
-} from '../../components';
+import {Card, DetailRow, ScreenLayout, StateMessage} from '../../components';
 import {selectFlight} from '../../core/flights/flights.selectors';
 import {isCompleteFlight} from '../../domain/flights/flight';
 import {formatByteCount, formatNumber} from '../../domain/format';
@@ -53,7 +47,7 @@ export const FlightReviewScreen = ({
   return (
     <ScreenLayout
       title={flight.name}
-      subtitle={`${flight.isSimulated ? 'Simulated' : flight.deviceName} · ${start}`}
+      subtitle={`${flight.deviceName} · ${start}`}
       headerRight={
         <FlightHeaderActions
           flight={flight}
@@ -61,14 +55,6 @@ export const FlightReviewScreen = ({
         />
       }>
       <FlightPlayback key={flight.id} flight={flight} />
-      {flight.isSimulated && (
-        <Banner
-          tone="caution"
-          icon="flask-outline"
-          title="Simulated flight"
-          message="The tracker made up this flight for practice. The rocket did not fly."
-        />
-      )}
       {flight.hasTrack && <GroundTrackCard flight={flight} units={units} />}
       <EventsCard flight={flight} units={units} />
       <FlightLinks

@@ -29,7 +29,7 @@ export const RenameFlightDialog = ({flight, onClose}: FlightDialogProps) => {
       onCancel={onClose}>
       <TextField
         label="Flight name"
-        defaultValue={flight.name}
+        value={name}
         error={isEmpty ? 'Enter a name.' : null}
         maxLength={MAX_FLIGHT_NAME_LENGTH}
         autoFocus

@@ -29,7 +29,7 @@ const OverlayChart = ({overviews}: {overviews: FlightChart[]}) => {
       overviews={overviews}
       bounds={bounds}
       markers={NO_MARKERS}
-      cursor={useFlightCursor(bounds)}
+      cursor={useFlightCursor(bounds, overviews[0]?.flight.apogeeTimeMs)}
     />
   );
 };
