@@ -59,6 +59,7 @@ export const firmwareScenarios: Scenario[] = [
       },
       verifying: async app => {
         await app.press('Update');
+        await app.advanceTime(4300);
         await app.waitForText('Verifying the update');
       },
     },

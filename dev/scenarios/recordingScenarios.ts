@@ -19,7 +19,10 @@ const connectRecorders = async (harness: AppHarness) => {
     launchTimeMs - 170.4 * HOUR_MS,
   );
   primary.storeFlight(generateFlight(), launchTimeMs);
-  backup.storeFlight(generateFlight({seed: 2}), launchTimeMs + 2000);
+  backup.storeFlight(
+    generateFlight({seed: 2, thrustMps2: 100.3}),
+    launchTimeMs + 2000,
+  );
   await harness.connectDevice(primary, backup);
   return {primary, backup};
 };
@@ -35,11 +38,10 @@ const downloadPartly = async (harness: AppHarness) => {
 };
 
 const createAltusMetrumLog = (): Uint8Array => {
-  const rows = generateFlight({sampleRateHz: 200}).samples.map(
-    ({timeMs, altitudeM}) =>
-      `5,2718,3,${timeMs / 1000},${altitudeM.toFixed(2)}`,
+  const rows = generateFlight().samples.map(({timeMs, altitudeM}) =>
+    [2718, timeMs / 1000, timeMs < 0 ? 'pad' : 'boost', altitudeM].join(),
   );
-  return encodeUtf8(['#version,serial,flight,time,height', ...rows].join('\n'));
+  return encodeUtf8(['serial,time,state_name,height', ...rows].join('\n'));
 };
 
 export const recordingScenarios: Scenario[] = [
@@ -121,7 +123,7 @@ export const recordingScenarios: Scenario[] = [
       });
       range(20).forEach(seed =>
         computer.storeFlight(
-          generateFlight({seed, sampleRateHz: 5}),
+          generateFlight({seed, sampleRateHz: 5, burnTimeS: 1 + (seed % 5)}),
           seed === 0 ? null : Date.now() - seed * 50 * HOUR_MS,
         ),
       );
@@ -143,6 +145,19 @@ export const recordingScenarios: Scenario[] = [
       return RECORDINGS;
     },
     interactions: {
+      progress: app =>
+        // An import takes no virtual time, so its progress is dispatched for the screenshot.
+        app.control(({services}) =>
+          services.store.dispatch({
+            type: 'imports/importProgressed',
+            payload: {
+              fileName: 'telemetrum-flight-3.csv',
+              fileIndex: 0,
+              fileCount: 3,
+              completedRatio: 0.28,
+            },
+          }),
+        ),
       results: async app => {
         await app.press('Import');
         await app.waitForText('Import results');

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {SHORT_FLIGHT_OPTIONS} from '../../dev/simulator/flight/FlightOptions';
 import {generateFlight} from '../../dev/simulator/flight/generateFlight';
 import {
@@ -45,7 +45,7 @@ test('acceptance check 11: a dropped connection shows the interrupted state with
   await pressControl('Update');
   await waitForText(harness, /^Sending build/);
 
-  computer.setInRange(false);
+  act(() => computer.setInRange(false));
   await waitForText(harness, 'Update interrupted');
 
   expect(screen.getByText(/^Restart the device/)).toBeOnTheScreen();

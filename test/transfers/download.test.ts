@@ -41,6 +41,15 @@ describe('flight download', () => {
     expectExactCopies(harness, computer);
   });
 
+  it('starts with a device’s newest flight', async () => {
+    const {harness, computer, storage} = await setUpDownload();
+    computer.storeFlight(FLIGHT, null);
+
+    await startDownload(harness);
+
+    expect(storage.receivedRequests[0].flightId).toBe(2);
+  });
+
   it('downloads only the chosen flight', async () => {
     const {harness, computer, storage} = await setUpDownload();
     computer.storeFlight(FLIGHT, null);

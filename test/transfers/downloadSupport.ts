@@ -61,11 +61,11 @@ export const expectExactCopies = (
     .map(({downloadState, samplesFile}) => [
       downloadState,
       toBase64(harness.phone.storage.requireFile(samplesFile)),
-    ]);
+    ])
+    .sort();
   expect(copies).toEqual(
-    transfers.flights.recordings.map(({bytes}) => [
-      'complete',
-      toBase64(bytes),
-    ]),
+    transfers.flights.recordings
+      .map(({bytes}) => ['complete', toBase64(bytes)])
+      .sort(),
   );
 };

@@ -80,6 +80,31 @@ describe('an interrupted firmware update', () => {
     expect(update.getJob()).toEqual(interruptedJob);
   });
 
+  it('stays interrupted after Not now while the device is silent, but opens no screen', async () => {
+    const update = await setUpUpdate();
+    const {harness, computer} = update;
+    update.receiver.interruption = {stage: 'transfer', effect: 'powerOff'};
+    await update.runUpdate();
+
+    harness.services.transfers.updater.closeJob(computer.deviceId);
+
+    expect(update.getState()).toBe('interrupted');
+    expect(selectInterruptedFirmwareDeviceId(harness.getState())).toBeNull();
+  });
+
+  it('is forgotten after Not now once the device runs its old build', async () => {
+    const update = await setUpUpdate();
+    update.receiver.interruption = {stage: 'start', effect: 'dropConnection'};
+    await update.runUpdate();
+    await update.waitUntilReady();
+
+    update.harness.services.transfers.updater.closeJob(
+      update.computer.deviceId,
+    );
+
+    expect(update.getJob()).toBeNull();
+  });
+
   it('reopens as interrupted after an app kill, and resumes', async () => {
     const update = await setUpUpdate();
     const {harness, computer} = update;

@@ -86,4 +86,5 @@ export const selectFirmwareNotice = (
 export const selectInterruptedFirmwareDeviceId = (
   state: RootState,
 ): string | null =>
-  selectFirmwareJobs(state).find(isJobStopped)?.deviceId ?? null;
+  selectFirmwareJobs(state).find(job => isJobStopped(job) && !job.isPostponed)
+    ?.deviceId ?? null;

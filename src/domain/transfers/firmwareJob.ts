@@ -11,10 +11,12 @@ export interface FirmwareJob {
   deviceId: string;
   fromBuild: number;
   toBuild: number;
-  /** Bytes that the device had confirmed at the latest change of `status`. */
+  /** Bytes that the device has confirmed. It lags while the transfer runs. */
   bytesSent: number;
   totalBytes: number;
   status: FirmwareJobStatus;
+  /** True once the user has left a stopped update for later. */
+  isPostponed: boolean;
 }
 
 export const isJobRunning = ({status}: FirmwareJob): boolean =>

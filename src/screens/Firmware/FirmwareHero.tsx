@@ -19,6 +19,7 @@ import {describeFirmwareState} from './describeFirmwareState';
 
 interface FirmwareHeroProps {
   device: Device;
+  isConnected: boolean;
   job: FirmwareJob | null;
   progress: TransferProgress | null;
 }
@@ -30,13 +31,23 @@ const getBuildReading = (label: string, build: number) => ({
 
 const getJobGaugeProps = (job: FirmwareJob, byteCount: number) => {
   const progress = byteCount / job.totalBytes;
-  return job.status.state === 'done'
-    ? {progress, value: String(job.toBuild), label: 'Build'}
+  const {state} = job.status;
+  return state === 'done' || state === 'failed'
+    ? {progress: 1, value: String(job.toBuild), label: 'Build'}
     : {progress, value: formatProgress(progress)};
 };
 
-export const FirmwareHero = ({device, job, progress}: FirmwareHeroProps) => {
-  const {tone, status, title, message} = describeFirmwareState(device, job);
+export const FirmwareHero = ({
+  device,
+  isConnected,
+  job,
+  progress,
+}: FirmwareHeroProps) => {
+  const {tone, status, title, message} = describeFirmwareState(
+    device,
+    isConnected,
+    job,
+  );
   const {build} = getBundledFirmware(device);
   const liveProgress = job?.status.state === 'transferring' ? progress : null;
   const isOutdated = hasFirmwareUpdate(device);

@@ -9,18 +9,17 @@ import {
   StateMessage,
 } from '../../components';
 import {selectDisplayTimeMs} from '../../core/clock.selectors';
-import {selectDevice} from '../../core/devices/devices.selectors';
+import {
+  selectDevice,
+  selectIsConnected,
+} from '../../core/devices/devices.selectors';
 import {selectFirmwareChecks} from '../../core/transfers/firmwareChecks.selectors';
 import {
   selectFirmwareJob,
   selectTransferProgress,
 } from '../../core/transfers/transfers.selectors';
 import {hasFirmwareUpdate} from '../../domain/transfers/bundledFirmware';
-import {
-  isJobConfirmed,
-  isJobRunning,
-  isJobStopped,
-} from '../../domain/transfers/firmwareJob';
+import {isJobRunning, isJobStopped} from '../../domain/transfers/firmwareJob';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
@@ -41,6 +40,9 @@ export const FirmwareScreen = ({
   const {deviceId} = route.params;
   const {updater} = useServices().transfers;
   const device = useAppSelector(state => selectDevice(state, deviceId));
+  const isConnected = useAppSelector(state =>
+    selectIsConnected(state, deviceId),
+  );
   const job = useAppSelector(state => selectFirmwareJob(state, deviceId));
   const progress = useAppSelector(state =>
     selectTransferProgress(state, deviceId),
@@ -73,12 +75,12 @@ export const FirmwareScreen = ({
   const isDone = job?.status.state === 'done';
   const canStart = isStopped || (job === null && hasFirmwareUpdate(device));
   const isReady = checks.every(({result}) => result === 'passed');
+  const checklist = canStart && <FirmwareChecklist checks={checks} />;
+  // The reason for a disabled Retry must not be hidden below the recovery steps.
+  const showsChecklistFirst = isConnected && !isReady;
 
   const closeResult = () => {
-    // A result is kept while it still awaits the device's reconnect.
-    if (job?.status.state !== 'done' || job.status.reportedBuild !== null) {
-      updater.dismissJob(deviceId);
-    }
+    updater.closeJob(deviceId);
     navigation.goBack();
   };
 
@@ -88,11 +90,7 @@ export const FirmwareScreen = ({
         <PillButton label="Not now" variant="outline" onPress={closeResult} />
       )}
       {isDone ? (
-        <PillButton
-          label="Done"
-          icon={isJobConfirmed(job) ? 'check' : undefined}
-          onPress={closeResult}
-        />
+        <PillButton label="Done" onPress={closeResult} />
       ) : (
         <PillButton
           label={isStopped ? 'Retry' : 'Update'}
@@ -111,7 +109,12 @@ export const FirmwareScreen = ({
       subtitle={`${device.name} · #${device.serial}`}
       headerRight={<ConnectionPill deviceId={deviceId} />}
       footer={footer}>
-      <FirmwareHero device={device} job={job} progress={progress} />
+      <FirmwareHero
+        device={device}
+        isConnected={isConnected}
+        job={job}
+        progress={progress}
+      />
       {refusalMessage !== null && (
         <Banner
           tone="danger"
@@ -120,9 +123,10 @@ export const FirmwareScreen = ({
         />
       )}
       <UpdateChangesCard deviceId={deviceId} />
+      {showsChecklistFirst && checklist}
       {job !== null && <FirmwareSteps job={job} />}
       <ConnectionNotice deviceId={deviceId} />
-      {canStart && <FirmwareChecklist checks={checks} />}
+      {!showsChecklistFirst && checklist}
       <ConfirmDialog
         {...leaveGuard}
         title="Leave during the update?"

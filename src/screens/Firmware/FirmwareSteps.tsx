@@ -8,7 +8,7 @@ import {
 const RECOVERY_STEPS = [
   'Restart the device: switch it off, or unplug its battery, for 10 seconds.',
   'Power it on, even if its lights stay dark, and keep it next to the phone.',
-  'When it has reconnected, tap Retry. The update continues where it stopped.',
+  'When it has reconnected, tap Retry to continue the update.',
 ];
 
 const getCurrentStepIndex = (job: FirmwareJob): number => {

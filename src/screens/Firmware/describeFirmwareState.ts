@@ -14,7 +14,7 @@ export interface FirmwareStateDescription {
   message: string;
 }
 
-const describeDevice = (device: Device): FirmwareStateDescription => {
+const describeIdleDevice = (device: Device): FirmwareStateDescription => {
   if (device.isInRecoveryMode) {
     return {
       tone: 'caution',
@@ -61,12 +61,25 @@ const describeResult = (
   return {tone: 'caution', status: 'Verified', title, message};
 };
 
+const describeInterruption = (
+  {name, isInRecoveryMode}: Device,
+  isConnected: boolean,
+): string => {
+  if (!isConnected) {
+    return 'The device may look switched off. The steps below bring it back.';
+  }
+  return isInRecoveryMode
+    ? `${name} is in recovery mode, and cannot be used until you finish the update. Tap Retry.`
+    : `${name} is connected again. Tap Retry, and follow the steps below if that fails.`;
+};
+
 export const describeFirmwareState = (
   device: Device,
+  isConnected: boolean,
   job: FirmwareJob | null,
 ): FirmwareStateDescription => {
   if (job === null) {
-    return describeDevice(device);
+    return describeIdleDevice(device);
   }
   const {status, toBuild} = job;
   switch (status.state) {
@@ -89,9 +102,7 @@ export const describeFirmwareState = (
         tone: 'caution',
         status: 'Interrupted',
         title: 'Update interrupted',
-        message: device.isInRecoveryMode
-          ? `${device.name} is in recovery mode, and cannot be used until the update is finished.`
-          : 'The device may look switched off. The steps below bring it back.',
+        message: describeInterruption(device, isConnected),
       };
     case 'failed':
       return {

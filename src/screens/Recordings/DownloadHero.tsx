@@ -8,6 +8,7 @@ import {HeroMessage} from '../shared/transfers/HeroMessage';
 import {
   formatByteProgress,
   formatProgress,
+  getRemainingSizeReading,
   getTimeLeftReading,
 } from '../shared/transfers/transferReadings';
 import {DOWNLOAD_STATUSES, describeStopReason} from './downloadStatuses';
@@ -35,7 +36,11 @@ export const DownloadHero = ({flight}: {flight: IncompleteFlight}) => {
         label: 'Flights done',
         quantity: formatQuantity(summary.completeCount, `of ${flightCount}`),
       }}
-      right={getTimeLeftReading(isActive ? summary.remainingMs : null)}>
+      right={
+        isActive
+          ? getTimeLeftReading(summary.remainingMs)
+          : getRemainingSizeReading(totalByteCount - receivedByteCount)
+      }>
       {isActive ? (
         <HeroMessage
           title={`${flight.name} from ${flight.deviceName}`}

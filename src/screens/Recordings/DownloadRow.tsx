@@ -10,6 +10,7 @@ import {
 import {selectIsConnected} from '../../core/devices/devices.selectors';
 import {selectTransferProgress} from '../../core/transfers/transfers.selectors';
 import type {IncompleteFlight} from '../../domain/flights/flight';
+import {formatByteCount} from '../../domain/format';
 import {isDownloadStopped} from '../../domain/transfers/downloadRules';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -34,13 +35,16 @@ export const DownloadRow = ({flight}: {flight: IncompleteFlight}) => {
   const status = DOWNLOAD_STATUSES[flight.downloadState];
   const isStopped = isDownloadStopped(flight);
   const fullName = `${name} from ${deviceName}`;
-  const byteProgress = formatByteProgress(storedByteCount, byteCount);
 
   return (
     <>
       <ListRow
         title={isConnected ? name : `${name} · ${deviceName}`}
-        subtitle={byteProgress}
+        subtitle={
+          storedByteCount === 0
+            ? formatByteCount(byteCount)
+            : formatByteProgress(storedByteCount, byteCount)
+        }
         right={
           isStopped ? (
             <>

@@ -3,14 +3,10 @@ import sumBy from 'lodash/sumBy';
 import {Card, Hero, RingGauge, StateMessage} from '../../components';
 import type {DeviceListing} from '../../core/transfers/deviceListings.selectors';
 import {isCompleteFlight, type Launch} from '../../domain/flights/flight';
-import {
-  formatByteCount,
-  formatCount,
-  formatHeight,
-  formatQuantity,
-} from '../../domain/format';
+import {formatCount, formatHeight, formatQuantity} from '../../domain/format';
 import type {UnitSystem} from '../../domain/settings';
 import {HeroMessage} from '../shared/transfers/HeroMessage';
+import {getRemainingSizeReading} from '../shared/transfers/transferReadings';
 
 interface LibraryHeroProps {
   listings: DeviceListing[];
@@ -24,13 +20,12 @@ const CONNECT_HINT =
 const describeListings = (listings: DeviceListing[], storedCount: number) => {
   const missingFlights = listings.flatMap(listing => listing.missingFlights);
   if (listings.length === 0) {
-    return {title: 'No recorder connected', message: CONNECT_HINT};
+    return {title: 'Your flights', message: CONNECT_HINT};
   }
   if (missingFlights.length > 0) {
-    const byteCount = sumBy(missingFlights, ({entry}) => entry.byteCount);
     return {
       title: `${formatCount(missingFlights.length, 'flight')} to download`,
-      message: `${formatByteCount(byteCount)} in all. The devices keep their copies.`,
+      message: 'The devices keep their own copies.',
     };
   }
   if (listings.some(({list}) => list === null)) {
@@ -41,8 +36,8 @@ const describeListings = (listings: DeviceListing[], storedCount: number) => {
   }
   if (listings.some(({list}) => list?.state === 'failed')) {
     return {
-      title: 'A device was not read',
-      message: 'It may hold flights that are not on this phone.',
+      title: 'A device did not list its flights',
+      message: 'It may hold some that are not on this phone.',
     };
   }
   return storedCount === 0
@@ -70,27 +65,42 @@ export const LibraryHero = ({listings, launches, units}: LibraryHeroProps) => {
     .map(({flights}) => flights.filter(isCompleteFlight))
     .filter(flights => flights.length > 0);
   const flights = flightsByLaunch.flat();
-  const missingCount = sumBy(listings, item => item.missingFlights.length);
+  const missingFlights = listings.flatMap(listing => listing.missingFlights);
+  const knownCount = flights.length + missingFlights.length;
+  const hasMissingFlights = missingFlights.length > 0;
   const highestApogeeM = max(flights.map(({apogeeM}) => apogeeM)) ?? null;
 
   return (
     <Hero
       gauge={
         <RingGauge
-          progress={flights.length / Math.max(flights.length + missingCount, 1)}
+          progress={flights.length / Math.max(knownCount, 1)}
           label="Flights"
-          value={formatQuantity(flights.length)}
+          value={formatQuantity(
+            flights.length,
+            hasMissingFlights ? `of ${knownCount}` : '',
+          )}
           caption="on this phone"
         />
       }
-      left={{
-        label: 'Launches',
-        quantity: formatQuantity(flightsByLaunch.length),
-      }}
-      right={{
-        label: 'Best apogee',
-        quantity: formatHeight(highestApogeeM, units),
-      }}>
+      left={
+        hasMissingFlights
+          ? {label: 'Devices', quantity: formatQuantity(listings.length)}
+          : {
+              label: 'Launches',
+              quantity: formatQuantity(flightsByLaunch.length),
+            }
+      }
+      right={
+        hasMissingFlights
+          ? getRemainingSizeReading(
+              sumBy(missingFlights, ({entry}) => entry.byteCount),
+            )
+          : {
+              label: 'Best apogee',
+              quantity: formatHeight(highestApogeeM, units),
+            }
+      }>
       <HeroMessage {...describeListings(listings, flights.length)} />
     </Hero>
   );

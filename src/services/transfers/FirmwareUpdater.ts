@@ -24,7 +24,10 @@ import type {FlightComputerServices} from '../flightComputer/createFlightCompute
 import {toUserFacingError} from '../flights/flightErrors';
 import type {ServiceContext, Startable} from '../ServiceContext';
 import {createProgressReporter} from './createProgressReporter';
-import {installFirmwareImage} from './installFirmwareImage';
+import {
+  installFirmwareImage,
+  isVerificationFailure,
+} from './installFirmwareImage';
 import {type FirmwareImage, loadFirmwareImage} from './loadFirmwareImage';
 
 /** How often the progress is stored during one update, for display after an app kill. */
@@ -46,7 +49,7 @@ export class FirmwareUpdater implements Startable {
       if (isJobRunning(job)) {
         this.changeJob(job.deviceId, {status: {state: 'interrupted'}});
       } else if (isJobConfirmed(job)) {
-        this.dismissJob(job.deviceId);
+        store.dispatch(firmwareJobDismissed(job));
       }
     }
     this.unsubscribe = connections.connected.subscribe(connection =>
@@ -77,11 +80,23 @@ export class FirmwareUpdater implements Startable {
     }
   }
 
-  /** Forgets the result of an update that is not running. */
-  dismissJob(deviceId: string): void {
-    if (!this.busyDeviceIds.has(deviceId)) {
-      this.context.store.dispatch(firmwareJobDismissed({deviceId}));
+  /** Forgets an update's result once the device is known to run normally, and keeps it until then. */
+  closeJob(deviceId: string): void {
+    const {store, connections} = this.context;
+    const job = this.getJob(deviceId);
+    if (job === null || this.busyDeviceIds.has(deviceId)) {
+      return;
     }
+    const identity = connections.getConnection(deviceId)?.identity;
+    const isSettled =
+      job.status.state === 'done'
+        ? job.status.reportedBuild !== null
+        : identity?.isInRecoveryMode === false;
+    store.dispatch(
+      isSettled
+        ? firmwareJobDismissed({deviceId})
+        : firmwareJobChanged({deviceId, isPostponed: true}),
+    );
   }
 
   private async prepareUpdate({
@@ -117,6 +132,7 @@ export class FirmwareUpdater implements Startable {
         bytesSent: confirmedByteCount,
         totalBytes,
         status: {state: 'transferring'},
+        isPostponed: false,
       }),
     );
     this.createReporter(deviceId, confirmedByteCount);
@@ -161,7 +177,7 @@ export class FirmwareUpdater implements Startable {
       }
       const errorMessage = getUserMessage(error, 'The update stopped.');
       this.changeJob(deviceId, {
-        bytesSent: confirmedByteCount,
+        bytesSent: isVerificationFailure(error) ? 0 : confirmedByteCount,
         status: channel.isOpen
           ? {state: 'failed', errorMessage}
           : {state: 'interrupted'},

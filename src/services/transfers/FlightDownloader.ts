@@ -73,7 +73,7 @@ export class FlightDownloader implements Startable {
     this.active?.download.abort();
   }
 
-  /** Queues every flight on the connected devices that the phone lacks. Resolves when the queue is idle. */
+  /** Queues every flight on the connected devices that the phone lacks, newest first. Resolves when the queue is idle. */
   async downloadAll(): Promise<void> {
     const {connections, store} = this.context;
     await this.lister.refreshLists();
@@ -82,7 +82,7 @@ export class FlightDownloader implements Startable {
       connections.getConnections().flatMap(connection => {
         const list = lists[connection.deviceId];
         const entries = list?.state === 'loaded' ? list.entries : [];
-        return entries.map(entry => ({connection, entry}));
+        return entries.map(entry => ({connection, entry})).reverse();
       }),
     );
     await this.queueRun;
@@ -119,7 +119,7 @@ export class FlightDownloader implements Startable {
       this.library.setDownloadState(
         id,
         'paused',
-        'You cancelled it. What has arrived is kept.',
+        'Cancelled. The part that arrived is kept.',
       ),
     );
     await this.abortActiveDownload();

@@ -11,6 +11,10 @@ interface InstallListener {
   onVerificationStart: () => void;
 }
 
+/** After this failure the device has discarded the bytes that it received. */
+export const isVerificationFailure = (error: unknown): boolean =>
+  error instanceof CommandRefusedError && error.status === 'verificationFailed';
+
 const transferAndVerify = async (
   channel: DeviceChannel,
   {bytes, crc32}: FirmwareImage,
@@ -41,10 +45,7 @@ export const installFirmwareImage = async (
   try {
     await transferAndVerify(channel, image, listener);
   } catch (error) {
-    const isDamaged =
-      error instanceof CommandRefusedError &&
-      error.status === 'verificationFailed';
-    if (!isDamaged) {
+    if (!isVerificationFailure(error)) {
       throw error;
     }
     await transferAndVerify(channel, image, listener);

@@ -18,6 +18,11 @@ export const formatByteProgress = (
 ): string =>
   `${formatByteCount(byteCount)} of ${formatByteCount(totalByteCount)}`;
 
+export const getRemainingSizeReading = (byteCount: number): Reading => {
+  const [value = '', unit] = formatByteCount(byteCount).split(/\s/);
+  return {label: 'To download', quantity: createQuantity(value, unit)};
+};
+
 export const getTimeLeftReading = (remainingMs: number | null): Reading => ({
   label: 'Time left',
   quantity:
