@@ -1,4 +1,4 @@
-import {mkdirSync, readFileSync, statSync, writeFileSync} from 'node:fs';
+import {readFileSync, statSync} from 'node:fs';
 import {basename, dirname, extname, join, resolve} from 'node:path';
 import {selectFlights} from '../../src/core/flights/flights.selectors';
 import {isCompleteFlight} from '../../src/domain/flights/flight';
@@ -11,6 +11,7 @@ import type {PickedFile} from '../../src/platform/PlatformAdapters';
 import {readPickedFiles} from '../../src/services/flights/readPickedFiles';
 import {UserFacingError} from '../../src/utils/errors';
 import type {AppHarness} from '../harness/AppHarness';
+import {writeExportZip} from './writeExportZip';
 
 /** Virtual time. The largest recording takes about 30 minutes on the simulated link. */
 const TIMEOUT_MS = 4 * 60 * 60_000;
@@ -100,14 +101,10 @@ export const replayAltimeterLog = async (
     );
   }
   if (exportDirectory !== undefined) {
-    const zipPath = await harness.waitForResult(
-      services.flights.exporter.createExportZip(flight.id),
-      TIMEOUT_MS,
-    );
-    mkdirSync(exportDirectory, {recursive: true});
-    writeFileSync(
+    await writeExportZip(
+      harness,
+      flight.id,
       join(exportDirectory, getZipName(fileName)),
-      harness.phone.storage.requireFile(zipPath),
     );
   }
   const {apogeeM, maxVelMps, maxAxialG, durationS, sampleCount} = flight;

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type {AltitudeProfile} from './altitudeProfile';
 import type {RecordingKind} from './recording';
 import {STANDARD_GRAVITY_MPS2} from './samples';
@@ -10,6 +11,7 @@ const NOISE_RATIO = 0.003;
 /** Points this close to the apogee's height locate its time. */
 const PEAK_BAND_RATIO = 0.005;
 const MIN_PEAK_BAND_M = 1;
+const MAX_PEAK_BAND_M = 15;
 
 export interface Apogee {
   timeMs: number;
@@ -24,7 +26,7 @@ export interface Apogee {
  */
 const canBeApogee = (profile: AltitudeProfile, index: number): boolean => {
   const timeMs = profile.timesMs[index] ?? 0;
-  const heightM = profile.windowMaximums[index] ?? 0;
+  const heightM = profile.upperQuartiles[index] ?? 0;
   const lowestHeightM = heightM - NOISE_M - NOISE_RATIO * Math.abs(heightM);
   const agreeingTimes = FREE_FALL_TIMES_S.filter(
     fallS =>
@@ -55,7 +57,11 @@ export const findApogee = (
       ? (findPeak(profile, Infinity)?.value ?? 0)
       : findBarometricApogeeM(profile);
   // The top of a flight is flat, so noise moves its highest point more than its middle.
-  const bandM = Math.max(MIN_PEAK_BAND_M, heightM * PEAK_BAND_RATIO);
+  const bandM = clamp(
+    heightM * PEAK_BAND_RATIO,
+    MIN_PEAK_BAND_M,
+    MAX_PEAK_BAND_M,
+  );
   const peakTimesMs = timesMs.filter(
     (_, index) => Math.abs((values[index] ?? 0) - heightM) <= bandM,
   );

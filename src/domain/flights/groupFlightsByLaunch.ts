@@ -25,8 +25,8 @@ const splitIntoChains = (flights: GroupableFlight[]): GroupableFlight[][] => {
 };
 
 /**
- * Returns the launch group id of each flight, by flight id. Existing group ids
- * are kept where possible. A flight that the user moved stays with its group,
+ * Returns the launch group id of each flight, by flight id. Existing groups
+ * can merge but never split. A flight that the user moved stays with its group,
  * also when that group merges into another.
  */
 export const groupFlightsByLaunch = (
@@ -40,13 +40,13 @@ export const groupFlightsByLaunch = (
     flight => !flight.isLaunchGroupManual,
   );
   for (const chain of splitIntoChains(automaticFlights)) {
-    const unclaimedIds = chain.flatMap(({launchGroupId}) =>
-      launchGroupId === null || successorIds.has(launchGroupId)
+    const existingIds = chain.flatMap(({launchGroupId}) =>
+      launchGroupId === null
         ? []
-        : [launchGroupId],
+        : [successorIds.get(launchGroupId) ?? launchGroupId],
     );
-    const groupId = unclaimedIds[0] ?? createGroupId();
-    unclaimedIds.forEach(id => successorIds.set(id, groupId));
+    const groupId = existingIds[0] ?? createGroupId();
+    existingIds.forEach(id => successorIds.set(id, groupId));
     chain.forEach(({id}) => groupIds.set(id, groupId));
   }
 

@@ -8,6 +8,9 @@ const MIN_STEP_MS = 100;
 /** From 100 s after liftoff the step grows with the time, so that hours on the ground add few points. */
 const STEP_PER_ELAPSED_TIME = 0.001;
 
+export const getStepMs = (timeMs: number): number =>
+  Math.max(MIN_STEP_MS, Math.abs(timeMs) * STEP_PER_ELAPSED_TIME);
+
 /** Returns the indexes of measured values that are at least one step apart, and of the last one. */
 export const findSpacedIndexes = (
   timesMs: Int32Array,
@@ -22,9 +25,7 @@ export const findSpacedIndexes = (
       const timeMs = timesMs[index] ?? 0;
       if (timeMs >= nextTimeMs) {
         indexes.push(index);
-        nextTimeMs =
-          timeMs +
-          Math.max(MIN_STEP_MS, Math.abs(timeMs) * STEP_PER_ELAPSED_TIME);
+        nextTimeMs = timeMs + getStepMs(timeMs);
       }
     }
   }
