@@ -10,6 +10,7 @@ import {
   selectNeedsRestore,
 } from '../../src/core/radio/radio.selectors';
 import {selectStrangerTrackers} from '../../src/core/tracking/tracking.selectors';
+import {isSameChannel} from '../../src/domain/radio/channelPlans';
 import {launchTestApp} from '../support/createTestHarness';
 
 const RECONNECT_TIME_MS = 20_000;
@@ -82,15 +83,17 @@ describe.each([
   );
 
   test('the ground station stays on the own channel when that cannot be stored', async () => {
-    const {harness, station} = await setUp();
+    const {harness, station, ownChannel} = await setUp();
     harness.phone.storage.isFull = true;
-    const channels = [];
-    station.tuneChannel = channel => channels.push(channel);
     await harness.waitForResult(
       leaveChannel(harness, station.deviceId).catch(noop),
     );
     expect(
-      channels.filter(({channel}) => channel !== station.channel.channel),
+      station.receivedMessages.filter(
+        ({section, value}) =>
+          section === 'channelActivity' ||
+          (value && !isSameChannel(value, ownChannel)),
+      ),
     ).toEqual([]);
   });
 });

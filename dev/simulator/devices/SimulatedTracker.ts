@@ -69,6 +69,9 @@ export class SimulatedTracker
     };
     this.gps = new TrackerGps(options.position ?? LAUNCH_PAD, this.random);
     this.gps.setSimulatingFlight(this.options.isSimulatingFlight);
+    this.gps.landings.subscribe(({rocket, isSimulated}) =>
+      this.recordFlight(rocket, isSimulated),
+    );
     this.radio.transmitters.push(this);
     this.radio.changes.subscribe(() => this.handleRadioChange());
     this.connected.subscribe(() => this.scheduleTransmission());
@@ -103,14 +106,6 @@ export class SimulatedTracker
 
   boardRocket(rocket: Rocket): void {
     this.gps.boardRocket(rocket);
-    rocket.onLanding(() => {
-      if (this.options.isRecordingEnabled && this.isPoweredOn) {
-        this.transfers.storeRecording({
-          startedAt: rocket.liftoffAtMs,
-          bytes: encodeTrackerRecording(rocket, this, this.random),
-        });
-      }
-    });
   }
 
   /** Stops radio and Bluetooth packets, and any script. The Bluetooth connection stays up. */
@@ -195,6 +190,15 @@ export class SimulatedTracker
     this.options = command.value;
     this.gps.setSimulatingFlight(this.options.isSimulatingFlight);
     return 'ok';
+  }
+
+  private recordFlight(rocket: Rocket, isSimulated: boolean): void {
+    if (this.options.isRecordingEnabled && this.isPoweredOn) {
+      this.transfers.storeRecording({
+        startedAt: rocket.liftoffAtMs,
+        bytes: encodeTrackerRecording(rocket, this, this.random, isSimulated),
+      });
+    }
   }
 
   private setPacketSource(source: typeof this.packetSource): void {

@@ -1,4 +1,5 @@
 import type {TrackerPacket} from '../../../src/domain/tracking/trackerPacket';
+import {Emitter} from '../../../src/utils/Emitter';
 import {DEFAULT_FLIGHT_OPTIONS} from '../flight/FlightOptions';
 import {createBackupController, Rocket} from '../flight/Rocket';
 import {
@@ -13,6 +14,8 @@ const SIMULATED_COUNTDOWN_MS = 8000;
 
 /** Where a tracker is, and what its GPS receiver reports. */
 export class TrackerGps {
+  readonly landings = new Emitter<{rocket: Rocket; isSimulated: boolean}>();
+
   private rocket: Rocket | null = null;
   /** The flight of the simulated flight option, which does not move the tracker. */
   private simulatedRocket: Rocket | null = null;
@@ -42,21 +45,23 @@ export class TrackerGps {
 
   boardRocket(rocket: Rocket): void {
     this.rocket = rocket;
+    rocket.onLanding(() => this.landings.emit({rocket, isSimulated: false}));
   }
 
   setSimulatingFlight(isSimulating: boolean): void {
     if (!isSimulating) {
+      this.simulatedRocket?.stop();
       this.simulatedRocket = null;
-      return;
+    } else if (this.simulatedRocket === null) {
+      const rocket = new Rocket(
+        this.position,
+        DEFAULT_FLIGHT_OPTIONS,
+        [createBackupController()],
+        SIMULATED_COUNTDOWN_MS,
+      );
+      rocket.onLanding(() => this.landings.emit({rocket, isSimulated: true}));
+      this.simulatedRocket = rocket;
     }
-    this.simulatedRocket ??= new Rocket(
-      this.position,
-      DEFAULT_FLIGHT_OPTIONS,
-      [createBackupController()],
-      SIMULATED_COUNTDOWN_MS,
-    );
-    // Nothing listens for its state changes, so it needs no timer.
-    this.simulatedRocket.stop();
   }
 
   readFix(): GpsReading & Pick<TrackerPacket, 'fixTimeMs' | 'isSimulated'> {

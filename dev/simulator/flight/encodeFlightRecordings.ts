@@ -33,12 +33,14 @@ export const encodeTrackerRecording = (
   rocket: Rocket,
   {serial, name}: Recorder,
   random: SeededRandom,
+  isSimulated: boolean,
 ): Uint8Array =>
   encodeRecording(
     createTrackerRecording({
       deviceSerial: serial,
       deviceName: name,
       startedAt: rocket.liftoffAtMs,
+      isSimulated,
       padAltitudeM: rocket.pad.altitudeM,
       fixes: rocket.trajectory
         .sampleStates(TRACKER_RECORDING_INTERVAL_MS, RECORDING_MARGIN_MS)

@@ -11,6 +11,7 @@ import type {FlightState} from './FlightState';
 import {readFlightSensors, type SensorReading} from './sensors';
 import {Trajectory} from './Trajectory';
 
+const SPEED_NOISE_MPS = 0.15;
 const DEFAULT_RECORDING_RATE_HZ = 50;
 /** The time at rest that a recording holds before liftoff and after the landing. */
 export const RECORDING_MARGIN_MS = 2000;
@@ -26,7 +27,7 @@ export interface GeneratedFlight {
   /** The true states, one per sample. */
   states: FlightState[];
   /** What a flight computer measures, with sensor noise. */
-  samples: (SensorReading & {timeMs: number})[];
+  samples: (SensorReading & {timeMs: number; verticalSpeedMps: number})[];
   events: RecordedEvent[];
   deploymentConfig: DeploymentConfig;
 }
@@ -46,6 +47,7 @@ export const measureFlight = (
     states,
     samples: states.map(state => ({
       timeMs: state.timeMs,
+      verticalSpeedMps: state.upMps + random.getNoise(SPEED_NOISE_MPS),
       ...readFlightSensors(state, LAUNCH_PAD.altitudeM, random),
     })),
     events: controller.events,

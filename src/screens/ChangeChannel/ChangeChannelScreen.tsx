@@ -1,5 +1,8 @@
 import {useState} from 'react';
 import type {ChannelChange} from '../../domain/radio/channelChange';
+import type {RadioChannel} from '../../domain/radio/channelPlans';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useServices} from '../../hooks/useServices';
 import type {ScreenProps} from '../../navigation/routes';
 import {RadioDeviceScreen} from '../shared/radio/RadioDeviceScreen';
 import {ChangeResult} from './ChangeResult';
@@ -10,15 +13,28 @@ export const ChangeChannelScreen = ({
   navigation,
 }: ScreenProps<'ChangeChannel'>) => {
   const [change, setChange] = useState<ChannelChange | null>(null);
+  const {deviceId} = route.params;
+  const {changer} = useServices().radio;
+  const submission = useAsyncAction(
+    async (channel: RadioChannel) =>
+      setChange(await changer.changeChannel(deviceId, channel)),
+    'The channel was not changed.',
+  );
   return (
-    <RadioDeviceScreen title="Change channel" deviceId={route.params.deviceId}>
+    <RadioDeviceScreen title="Change channel" deviceId={deviceId}>
       {device =>
         change === null ? (
-          <ChannelForm device={device} onChanged={setChange} />
+          <ChannelForm
+            device={device}
+            isChanging={submission.isBusy}
+            onSubmit={submission.run}
+          />
         ) : (
           <ChangeResult
             device={device}
             change={change}
+            isChanging={submission.isBusy}
+            onRetry={() => submission.run(change.requested)}
             onChangeAgain={() => setChange(null)}
             onDone={() => navigation.goBack()}
           />

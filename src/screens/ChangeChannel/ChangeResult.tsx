@@ -7,9 +7,10 @@ import {
   StateMessage,
 } from '../../components';
 import type {Device} from '../../domain/devices/device';
-import type {
-  ChannelChange,
-  ChannelReadBack,
+import {
+  type ChannelChange,
+  type ChannelReadBack,
+  getChangeOutcome,
 } from '../../domain/radio/channelChange';
 import {
   formatRadioChannel,
@@ -22,6 +23,8 @@ import {WaitingForChannelNotice} from '../shared/radio/WaitingForChannelNotice';
 interface Props {
   device: Device;
   change: ChannelChange;
+  isChanging: boolean;
+  onRetry: () => void;
   onChangeAgain: () => void;
   onDone: () => void;
 }
@@ -51,6 +54,8 @@ const ReadBackRow = ({
 export const ChangeResult = ({
   device,
   change,
+  isChanging,
+  onRetry,
   onChangeAgain,
   onDone,
 }: Props) => {
@@ -66,11 +71,19 @@ export const ChangeResult = ({
       footer={
         <ButtonRow>
           <PillButton
-            label="Change again"
+            label="Pick another"
             variant="outline"
             onPress={onChangeAgain}
           />
-          <PillButton label="Done" onPress={onDone} />
+          {getChangeOutcome(change) === 'changed' ? (
+            <PillButton label="Done" onPress={onDone} />
+          ) : (
+            <PillButton
+              label="Try again"
+              isBusy={isChanging}
+              onPress={onRetry}
+            />
+          )}
         </ButtonRow>
       }>
       <WaitingForChannelNotice trackerId={device.id} hidesAction />

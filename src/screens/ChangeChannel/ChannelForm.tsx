@@ -7,14 +7,11 @@ import {
 } from '../../core/radio/channelChoice.selectors';
 import {selectChannelScan} from '../../core/radio/radio.selectors';
 import type {Device} from '../../domain/devices/device';
-import type {ChannelChange} from '../../domain/radio/channelChange';
 import {
   formatRadioChannel,
   type RadioChannel,
 } from '../../domain/radio/channelPlans';
 import {useAppSelector} from '../../hooks/storeHooks';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useServices} from '../../hooks/useServices';
 import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
 import {useAirborneGuard} from '../shared/radio/useAirborneGuard';
 import {WaitingForChannelNotice} from '../shared/radio/WaitingForChannelNotice';
@@ -26,11 +23,11 @@ import {useChannelChoice} from './useChannelChoice';
 
 interface Props {
   device: Device;
-  onChanged: (change: ChannelChange) => void;
+  isChanging: boolean;
+  onSubmit: (channel: RadioChannel) => void;
 }
 
-export const ChannelForm = ({device, onChanged}: Props) => {
-  const {changer} = useServices().radio;
+export const ChannelForm = ({device, isChanging, onSubmit}: Props) => {
   const isTracker = device.kind === 'tracker';
   const isConnected = useAppSelector(state =>
     selectIsConnected(state, device.id),
@@ -50,11 +47,6 @@ export const ChannelForm = ({device, onChanged}: Props) => {
       isEqual,
     ) ?? {};
   const {runGuarded, dialog} = useAirborneGuard();
-  const change = useAsyncAction(
-    async (requested: RadioChannel) =>
-      onChanged(await changer.changeChannel(device.id, requested)),
-    'The channel was not changed.',
-  );
 
   // The scan is about to tell whether the channel is in use.
   const isAwaitingScan = isScanning && availability === 'unchecked';
@@ -67,9 +59,9 @@ export const ChannelForm = ({device, onChanged}: Props) => {
       }
       icon="swap-horizontal"
       disabled={channel === null || !isConnected || isAwaitingScan}
-      isBusy={change.isBusy}
+      isBusy={isChanging}
       onPress={() =>
-        channel && runGuarded({label: 'Change', run: () => change.run(channel)})
+        channel && runGuarded({label: 'Change', run: () => onSubmit(channel)})
       }
     />
   );
@@ -83,13 +75,18 @@ export const ChannelForm = ({device, onChanged}: Props) => {
         availability={availability}>
         <ConnectionNotice deviceId={device.id} />
         <WaitingForChannelNotice trackerId={device.id} hidesAction />
-        <ChannelPicker choice={choice} />
-        {warnings.map(warning => (
-          <Banner key={warning.title} tone="caution" {...warning} />
-        ))}
+        <ChannelPicker choice={choice}>
+          {warnings.map(warning => (
+            <Banner key={warning.title} tone="caution" {...warning} />
+          ))}
+        </ChannelPicker>
       </ChannelHero>
       {groundStation !== null && (
-        <ScanStatusCard groundStation={groundStation} plan={choice.plan} />
+        <ScanStatusCard
+          groundStation={groundStation}
+          plan={choice.plan}
+          canScanOnOpen={isConnected}
+        />
       )}
       {groundStation === null && isTracker && (
         <Banner

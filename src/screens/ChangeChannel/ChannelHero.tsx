@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Hero, RingGauge} from '../../components';
+import {selectIsConnected} from '../../core/devices/devices.selectors';
 import {selectOwnChannel} from '../../core/radio/radio.selectors';
 import type {Device} from '../../domain/devices/device';
 import {
@@ -10,7 +11,6 @@ import {
 import {
   CHANNEL_PLAN_DETAILS,
   formatRadioChannel,
-  type RadioChannel,
 } from '../../domain/radio/channelPlans';
 import {useAppSelector} from '../../hooks/storeHooks';
 import type {ChannelAssessment} from './selectChannelAssessment';
@@ -31,14 +31,19 @@ const AVAILABILITIES = {
   inUse: {tone: 'caution', caption: 'In use'},
 } as const;
 
-const useChannelReading = (label: string, device: Device | null) => {
-  const channel: RadioChannel | null = useAppSelector(
+const useChannelReading = (role: string, device: Device | null) => {
+  const channel = useAppSelector(
     state => device && selectOwnChannel(state, device.id),
   );
-  const quantity = channel
-    ? createQuantity(formatRadioChannel(channel))
-    : MISSING_QUANTITY;
-  return {label, quantity};
+  const isRemembered = useAppSelector(
+    state => device !== null && !selectIsConnected(state, device.id),
+  );
+  return {
+    label: `${role} ${isRemembered ? 'was' : 'now'}`,
+    quantity: channel
+      ? createQuantity(formatRadioChannel(channel))
+      : MISSING_QUANTITY,
+  };
 };
 
 /** The chosen channel, between the channels that the two devices are on now. */
@@ -50,8 +55,8 @@ export const ChannelHero = ({
   children,
 }: Props) => (
   <Hero
-    left={useChannelReading('Tracker now', tracker)}
-    right={useChannelReading('Station now', groundStation)}
+    left={useChannelReading('Tracker', tracker)}
+    right={useChannelReading('Station', groundStation)}
     gauge={
       <RingGauge
         {...(choice.channel && AVAILABILITIES[availability])}

@@ -1,6 +1,13 @@
 import clamp from 'lodash/clamp';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, IconButton, PillButton, TextField} from '../../components';
+import {
+  AppText,
+  IconButton,
+  PillButton,
+  StatusPill,
+  TextField,
+} from '../../components';
 import {
   CHANNEL_PLAN_DETAILS,
   formatRadioChannel,
@@ -9,9 +16,17 @@ import {SPACING} from '../../theme';
 import {PlanToggle} from '../shared/radio/PlanToggle';
 import type {ChannelChoice} from './useChannelChoice';
 
-export const ChannelPicker = ({choice}: {choice: ChannelChoice}) => {
+interface Props {
+  choice: ChannelChoice;
+  /** Warnings about the chosen channel. */
+  children: ReactNode;
+}
+
+export const ChannelPicker = ({choice, children}: Props) => {
   const {plans, plan, channel, suggestion} = choice;
   const {channelCount} = CHANNEL_PLAN_DETAILS[plan];
+  const isSuggested =
+    channel !== null && channel.channel === suggestion?.channel;
   const stepChannel = (step: number) =>
     choice.setText(
       String(clamp((channel?.channel ?? 0) + step, 1, channelCount)),
@@ -56,7 +71,16 @@ export const ChannelPicker = ({choice}: {choice: ChannelChoice}) => {
           Enter a channel from 1 to {channelCount}.
         </AppText>
       )}
-      {suggestion !== null && suggestion.channel !== channel?.channel && (
+      {isSuggested && (
+        <StatusPill
+          plain
+          tone="info"
+          icon="auto-fix"
+          label="Suggested channel"
+        />
+      )}
+      {children}
+      {suggestion !== null && !isSuggested && (
         <PillButton
           variant="outline"
           icon="auto-fix"

@@ -19,6 +19,7 @@ const MAX_SCAN_AGE_MS = 5 * 60_000;
 interface Props {
   groundStation: Device;
   plan: ChannelPlan;
+  canScanOnOpen: boolean;
 }
 
 const selectShouldScanOnOpen = (state: RootState): boolean => {
@@ -33,14 +34,16 @@ const selectShouldScanOnOpen = (state: RootState): boolean => {
 };
 
 /** Scans when it appears, unless a recent scan exists or the ground station is needed for tracking. */
-export const ScanStatusCard = ({groundStation, plan}: Props) => {
+export const ScanStatusCard = ({groundStation, plan, canScanOnOpen}: Props) => {
   const scan = useAppSelector(selectChannelScan);
   const ageText = useScanAgeText();
   const {isRunning, startScan, cancelScan, dialog} = useChannelScan(
     groundStation.id,
     plan,
   );
-  const isScanDue = useRef(useAppSelector(selectShouldScanOnOpen));
+  const isScanDue = useRef(
+    useAppSelector(selectShouldScanOnOpen) && canScanOnOpen,
+  );
   useEffect(() => {
     if (isScanDue.current) {
       isScanDue.current = false;
@@ -53,7 +56,7 @@ export const ScanStatusCard = ({groundStation, plan}: Props) => {
     if (totals === null) {
       return `Scan with ${groundStation.name} to see which channels are in use.`;
     }
-    const heardText = `${formatCount(totals.activeCount, 'tracker')} heard on ${totals.scannedCount} of ${totals.channelCount} channels`;
+    const heardText = `${formatCount(totals.activeCount, 'tracker')} heard on ${formatCount(totals.scannedCount, 'scanned channel')}`;
     return isRunning
       ? `${heardText}.`
       : (scan?.failureMessage ?? `${heardText}, ${ageText}.`);

@@ -24,7 +24,7 @@ const describeConflict = ({kind, generation}: Device): string => {
     return 'Its packets will appear beside your own.';
   }
   return generation === 'new'
-    ? 'Your tracker will wait, and send nothing, while that one is on.'
+    ? 'Your tracker sends nothing until the channel is open.'
     : 'Two trackers on one channel can block each other.';
 };
 

@@ -86,9 +86,9 @@ export const ChannelList = ({groundStation}: {groundStation: Device}) => {
         contentContainerStyle={styles.rows}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ConnectionNotice deviceId={id} />
-            <MonitoringBanner />
             <ScanHero scan={scan} plans={plans}>
+              <ConnectionNotice deviceId={id} />
+              <MonitoringBanner />
               <PlanToggle plans={plans} value={plan} onChange={setPlan} />
               <SwitchRow
                 label="Active channels only"
@@ -109,6 +109,6 @@ export const ChannelList = ({groundStation}: {groundStation: Device}) => {
 const ROW_GAP = 6;
 
 const styles = StyleSheet.create({
-  header: {gap: SCREEN_MARGIN, marginBottom: SCREEN_MARGIN - ROW_GAP},
+  header: {marginBottom: SCREEN_MARGIN - ROW_GAP},
   rows: {gap: ROW_GAP},
 });

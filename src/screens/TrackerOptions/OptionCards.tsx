@@ -37,7 +37,7 @@ const OPTIONS: {
   },
   {
     name: 'isRecordingEnabled',
-    icon: 'record-rec',
+    icon: 'content-save-outline',
     label: 'On-board recording',
     explanation:
       'Keeps the whole track in the tracker, including what the radio missed. Download it from Recordings after the flight.',
