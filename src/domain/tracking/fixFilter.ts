@@ -50,10 +50,8 @@ const getSpeedMps = (fix: TrackFix): number =>
 export const isReachable = (from: TrackFix, to: TrackFix): boolean => {
   const elapsedS = (to.timeMs - from.timeMs) / 1000;
   const meanSpeedMps = Math.min(
-    (getSpeedMps(from) +
-      getSpeedMps(to) +
-      UNREPORTED_ACCELERATION_MPS2 * elapsedS) /
-      2,
+    Math.max(getSpeedMps(from), getSpeedMps(to)) +
+      (UNREPORTED_ACCELERATION_MPS2 * elapsedS) / 2,
     MAX_SPEED_MPS,
   );
   const distanceM = Math.hypot(

@@ -1,4 +1,5 @@
 import {type FlightPhase, isAirborne} from '../flightPhase';
+import {STANDARD_GRAVITY_MPS2} from '../flights/samples';
 import {
   getLevelDurationMs,
   isSustainedClimb,
@@ -9,7 +10,7 @@ import {
 import type {TrackFix, TrackFlight} from './track';
 
 /** Longer than the plateau while a canopy opens. */
-const LANDED_AFTER_MS = 5000;
+const LANDED_AFTER_MS = 3000;
 /** Far above the pad, a level tracker is on a hill, in a thermal, or has a frozen fix. */
 const LANDED_HIGH_AFTER_MS = 30_000;
 const MAX_FIELD_HEIGHT_M = 100;
@@ -48,6 +49,13 @@ export const isLiftoff = (
   );
 };
 
+/** The pad can have been heard long before liftoff. A climb takes no longer than a fall from the same height. */
+const estimateLiftoffTimeMs = (pad: TrackFix, firstFix: TrackFix): number => {
+  const heightM = Math.max(firstFix.altitudeM - pad.altitudeM, 0);
+  const climbMs = 1000 * Math.sqrt((2 * heightM) / STANDARD_GRAVITY_MPS2);
+  return Math.max(pad.timeMs, Math.round(firstFix.timeMs - climbMs));
+};
+
 export const startFlight = (
   {kind, firstFix}: Motion,
   restingFix: TrackFix | null,
@@ -57,14 +65,12 @@ export const startFlight = (
     restingFix && (kind === 'climbing' || isWellAbove(firstFix, restingFix))
       ? restingFix
       : null;
-  // After a long silence on the pad, the flight time is at most that of a slow climb.
-  const climbMs = pad
-    ? Math.min(firstFix.timeMs - pad.timeMs, MAX_ASCENT_MS)
-    : 0;
   return {
     phase: kind === 'climbing' ? 'ascent' : 'descent',
     flight: {
-      liftoffTimeMs: firstFix.timeMs - Math.max(climbMs, 0),
+      liftoffTimeMs: pad
+        ? estimateLiftoffTimeMs(pad, firstFix)
+        : firstFix.timeMs,
       pad,
       apogee: firstFix,
       landing: null,
@@ -110,7 +116,9 @@ export const advanceFlight = (
     };
   }
   const {lastFix} = motion;
-  const apogee =
-    lastFix.altitudeM > flight.apogee.altitudeM ? lastFix : flight.apogee;
+  const isNewApogee =
+    lastFix.altitudeM > flight.apogee.altitudeM &&
+    lastFix.timeMs - flight.liftoffTimeMs <= MAX_ASCENT_MS;
+  const apogee = isNewApogee ? lastFix : flight.apogee;
   return {phase, flight: {...flight, apogee, landing: null}};
 };

@@ -1,4 +1,5 @@
 import {isAirborne} from '../flightPhase';
+import {getDistanceM} from '../geo';
 import {
   getPacketFix,
   isReachable,
@@ -25,6 +26,9 @@ import {EMPTY_TRAIL, extendTrail, type SpacedTrail} from './trail';
 
 /** A fix after a silence this long belongs to another launch day. */
 export const MAX_TRACK_SILENCE_MS = 6 * 60 * 60 * 1000;
+/** A tracker lost in the air, and heard this much later and this far from its prediction, was picked up. */
+const MIN_RECOVERY_MS = 10 * 60 * 1000;
+const MAX_LANDING_RADIUS_COUNT = 4;
 /** A brisk walk. */
 const MAX_RESTING_SPEED_MPS = 2;
 /** Longer than a rocket is level at apogee. */
@@ -177,16 +181,27 @@ const applyFlightRules = (
   };
 };
 
-const isAnotherLaunchDay = (
-  {lastFix, lastFixPacket}: TrackState,
+/** Whether `fix` follows a silence after which the tracker cannot be on the same flight. */
+const isAfterTrackEnd = (
+  {lastFix, lastFixPacket, prediction}: TrackState,
   fix: TrackFix,
   {receivedAt}: ReceivedPacket,
-): boolean =>
-  lastFix !== null &&
-  lastFixPacket !== null &&
+): boolean => {
+  if (lastFix === null || lastFixPacket === null) {
+    return false;
+  }
   // Both clocks must agree, because either can jump.
-  Math.min(fix.timeMs - lastFix.timeMs, receivedAt - lastFixPacket.receivedAt) >
-    MAX_TRACK_SILENCE_MS;
+  const silenceMs = Math.min(
+    fix.timeMs - lastFix.timeMs,
+    receivedAt - lastFixPacket.receivedAt,
+  );
+  const wasCarriedAway =
+    prediction !== null &&
+    silenceMs > 1000 * prediction.timeToLandingS + MIN_RECOVERY_MS &&
+    getDistanceM(prediction, fix) >
+      MAX_LANDING_RADIUS_COUNT * prediction.radiusM;
+  return wasCarriedAway || silenceMs > MAX_TRACK_SILENCE_MS;
+};
 
 const acceptPackets = (
   previous: TrackState,
@@ -199,7 +214,7 @@ const acceptPackets = (
     if (fix === null) {
       continue;
     }
-    if (isAnotherLaunchDay(track, fix, received)) {
+    if (isAfterTrackEnd(track, fix, received)) {
       return {type: 'ended', nextPackets: packets.slice(index)};
     }
     const result =

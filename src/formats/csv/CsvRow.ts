@@ -4,7 +4,7 @@ import {UserFacingError} from '../../utils/errors';
 import {CellError} from './CellError';
 import type {CsvColumn} from './CsvHeader';
 import {parseDateMs, parseDateTimeMs, parseTimeOfDayMs} from './parseDateTime';
-import {type DecimalSeparator, parseNumber} from './parseNumber';
+import {type NumberStyle, parseNumber} from './parseNumber';
 
 /** The current row of a table. A cell that cannot be read throws UserFacingError. */
 export class CsvRow {
@@ -14,7 +14,7 @@ export class CsvRow {
 
   private readonly getDateMs = memoize(parseDateMs);
 
-  constructor(private readonly decimalSeparator: DecimalSeparator) {}
+  constructor(private readonly numberStyle: NumberStyle) {}
 
   readText(column: CsvColumn): string {
     return (this.cells[column.index] ?? '').trim();
@@ -26,7 +26,7 @@ export class CsvRow {
       return null;
     }
     try {
-      return parseNumber(this.cells[column.index] ?? '', this.decimalSeparator);
+      return parseNumber(this.cells[column.index] ?? '', this.numberStyle);
     } catch (error) {
       throw this.locateError(column, error);
     }

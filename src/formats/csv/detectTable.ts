@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import {UserFacingError} from '../../utils/errors';
 import type {CsvFormat} from './CsvFormat';
 import {CsvHeader} from './CsvHeader';
-import {type DecimalSeparator, detectDecimalSeparator} from './parseNumber';
+import {type NumberStyle, detectNumberStyle} from './parseNumber';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header and the rows that reveal the decimal separator must be among these. */
@@ -15,7 +15,7 @@ export interface TableLayout<Result> {
   header: CsvHeader;
   headerRowIndex: number;
   delimiter: string;
-  decimalSeparator: DecimalSeparator;
+  numberStyle: NumberStyle;
 }
 
 const findMissingColumns = (format: CsvFormat<unknown>, header: CsvHeader) =>
@@ -41,8 +41,8 @@ export const detectTable = <Result>(
           const sampleRows = rows
             .slice(headerRowIndex + 1)
             .slice(0, SAMPLE_ROW_COUNT);
-          const decimalSeparator = detectDecimalSeparator(sampleRows.flat());
-          return {format, header, headerRowIndex, delimiter, decimalSeparator};
+          const numberStyle = detectNumberStyle(sampleRows.flat());
+          return {format, header, headerRowIndex, delimiter, numberStyle};
         }
         const matchRatio =
           1 - missingColumns.length / format.requiredColumns.length;

@@ -19,36 +19,19 @@ const isSkippedRow = (cells: string[], headerCells: string[]): boolean =>
 const countLineEnds = (cells: string[]): number =>
   cells.join('').split('\n').length - 1;
 
-/**
- * Parses `text`, which starts at `lineNumber`, and reads on while it ends
- * inside a quoted cell. Drops a last row that the end of the file cut short.
- */
-const parseRows = async (
+/** Returns the rows before the first error. Drops a last row that the end of the file cut short. */
+const parseWholeRows = (
   text: string,
-  lineNumber: number,
-  chunks: LineChunkReader,
-  {delimiter, columnCount}: {delimiter: string; columnCount: number},
-): Promise<{rows: string[][]; hasQuotes: boolean}> => {
+  delimiter: string,
+  columnCount: number,
+) => {
   const {data, errors} = Papa.parse<string[]>(text, {delimiter, newline: '\n'});
   const [error] = errors;
-  if (error === undefined) {
-    const isLastRowWhole = (data.at(-1)?.length ?? 0) >= columnCount;
-    return {
-      rows: isLastRowWhole ? data : data.slice(0, -1),
-      hasQuotes: text.includes('"'),
-    };
+  if (error) {
+    return {rows: data.slice(0, error.row), error};
   }
-  if (
-    error.code === 'MissingQuotes' &&
-    !chunks.isAtEnd &&
-    text.length <= 2 * CHUNK_BYTE_COUNT
-  ) {
-    const longerText = text + (await chunks.readChunk());
-    return parseRows(longerText, lineNumber, chunks, {delimiter, columnCount});
-  }
-  throw new UserFacingError(
-    `Line ${lineNumber + (error.row ?? 0)} has a quotation mark without its pair.`,
-  );
+  const isLastRowWhole = (data.at(-1)?.length ?? 0) >= columnCount;
+  return {rows: isLastRowWhole ? data : data.slice(0, -1), error: null};
 };
 
 /**
@@ -65,11 +48,13 @@ export const readCsvTable = async <Result>(
   }
   const chunks = new LineChunkReader(source);
   let text = await chunks.readChunk();
-  const {format, header, headerRowIndex, delimiter, decimalSeparator} =
-    detectTable(text, formats);
+  const {format, header, headerRowIndex, delimiter, numberStyle} = detectTable(
+    text,
+    formats,
+  );
   const columnCount = header.cells.length;
   const reader = format.createReader(header);
-  const row = new CsvRow(decimalSeparator);
+  const row = new CsvRow(numberStyle);
   let lineNumber = 1;
   let rowIndex = 0;
   let dataRowCount = 0;
@@ -91,10 +76,9 @@ export const readCsvTable = async <Result>(
 
   while (text !== '') {
     await yieldToEventLoop();
-    const {rows, hasQuotes} = await parseRows(text, lineNumber, chunks, {
-      delimiter,
-      columnCount,
-    });
+    const {rows, error} = parseWholeRows(text, delimiter, columnCount);
+    const hasQuotes = text.includes('"');
+    const firstLineNumber = lineNumber;
     for (const cells of rows) {
       if (rowIndex > headerRowIndex && !isSkippedRow(cells, header.cells)) {
         readDataRow(cells);
@@ -103,7 +87,24 @@ export const readCsvTable = async <Result>(
       lineNumber += hasQuotes ? 1 + countLineEnds(cells) : 1;
     }
     onProgress?.(chunks.progressRatio);
-    text = chunks.isAtEnd ? '' : await chunks.readChunk();
+    // A quoted cell with a line end in it can continue in the next chunk.
+    const openRow = error
+      ? text
+          .split('\n')
+          .slice(lineNumber - firstLineNumber)
+          .join('\n')
+      : '';
+    if (
+      error &&
+      (error.code !== 'MissingQuotes' ||
+        chunks.isAtEnd ||
+        openRow.length > CHUNK_BYTE_COUNT)
+    ) {
+      throw new UserFacingError(
+        `Line ${lineNumber} has a quotation mark without its pair.`,
+      );
+    }
+    text = chunks.isAtEnd ? '' : openRow + (await chunks.readChunk());
   }
   if (dataRowCount === 0) {
     throw new UserFacingError('This log has column names but no rows of data.');

@@ -10,14 +10,22 @@ const MAX_SATELLITE_COUNT = 255;
 const SEQUENCE_RANGE = 2 ** 16;
 const TRANSMIT_INTERVAL_MS = 1000;
 
-const deriveSpeeds = (previous: TrackerLogRow | null, row: TrackerLogRow) => {
-  const elapsedS = previous ? (row.timeMs - previous.timeMs) / 1000 : 0;
+const AT_REST = {verticalMps: 0, horizontalMps: 0};
+
+/** Uses the rows on both sides, so that a wrong position does not get a speed that would explain it. */
+const deriveSpeeds = (
+  previous: TrackerLogRow | null,
+  row: TrackerLogRow,
+  following: TrackerLogRow | undefined,
+) => {
+  const next = following && following.fix !== 'none' ? following : row;
+  const elapsedS = previous ? (next.timeMs - previous.timeMs) / 1000 : 0;
   return previous && elapsedS > 0 && row.fix !== 'none'
     ? {
-        verticalMps: (row.altitudeM - previous.altitudeM) / elapsedS,
-        horizontalMps: getDistanceM(previous, row) / elapsedS,
+        verticalMps: (next.altitudeM - previous.altitudeM) / elapsedS,
+        horizontalMps: getDistanceM(previous, next) / elapsedS,
       }
-    : {verticalMps: 0, horizontalMps: 0};
+    : AT_REST;
 };
 
 /** Yields one packet per row, without radio figures. Speeds that the log lacks come from its positions. */
@@ -29,10 +37,9 @@ export function* convertLogToPackets(
   for (const [index, row] of rows.entries()) {
     const hasSpeeds =
       row.verticalSpeedMps !== null && row.horizontalSpeedMps !== null;
-    const {verticalMps, horizontalMps} = deriveSpeeds(
-      hasSpeeds ? null : previous,
-      row,
-    );
+    const {verticalMps, horizontalMps} = hasSpeeds
+      ? AT_REST
+      : deriveSpeeds(previous, row, rows[index + 1]);
     previous = row.fix === 'none' ? previous : row;
     yield {
       row,

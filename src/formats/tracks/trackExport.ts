@@ -1,21 +1,30 @@
 import escape from 'lodash/escape';
 import type {GeoPoint} from '../../domain/geo';
-import type {FullTrack, TrackFix} from '../../domain/tracking/track';
+import type {Track} from '../../domain/tracking/track';
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
-/** Every character outside the Char production of XML 1.0, tabs and line ends aside. */
+/** Control characters, and every other character that XML 1.0 forbids. */
 const NON_XML_CHARACTERS =
   /[^\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
-interface Waypoint {
-  name: string;
-  position: GeoPoint | TrackFix;
+interface ExportedPosition extends GeoPoint {
+  /** Above mean sea level. */
+  altitudeM?: number;
+  /** Unix time in milliseconds. */
+  timeMs?: number | null;
+}
+
+/** `points` become the line; the optional fields become waypoints. */
+export interface ExportedTrack extends Partial<
+  Pick<Track, 'flight' | 'lastFix' | 'prediction'>
+> {
+  points: ExportedPosition[];
 }
 
 const formatName = (name: string): string =>
   `<name>${escape(name.replace(NON_XML_CHARACTERS, ' '))}</name>`;
 
-const listWaypoints = ({flight, lastFix, prediction}: FullTrack): Waypoint[] =>
+const listWaypoints = ({flight, lastFix, prediction}: ExportedTrack) =>
   [
     {name: 'Pad', position: flight?.pad},
     {name: 'Highest position', position: flight?.apogee},
@@ -26,19 +35,17 @@ const listWaypoints = ({flight, lastFix, prediction}: FullTrack): Waypoint[] =>
   ].flatMap(({name, position}) => (position ? [{name, position}] : []));
 
 const formatGpxPoint = (
-  tag: string,
-  position: Waypoint['position'],
+  tag: 'wpt' | 'trkpt',
+  {lat, lon, altitudeM, timeMs = null}: ExportedPosition,
   nameElement = '',
-): string => {
-  const fixElements =
-    'timeMs' in position
-      ? `<ele>${position.altitudeM.toFixed(2)}</ele><time>${new Date(position.timeMs).toISOString()}</time>`
-      : '';
-  return `<${tag} lat="${position.lat.toFixed(7)}" lon="${position.lon.toFixed(7)}">${fixElements}${nameElement}</${tag}>`;
-};
+): string =>
+  `<${tag} lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}">` +
+  (altitudeM === undefined ? '' : `<ele>${altitudeM.toFixed(2)}</ele>`) +
+  (timeMs === null ? '' : `<time>${new Date(timeMs).toISOString()}</time>`) +
+  `${nameElement}</${tag}>`;
 
-/** GPX 1.1. Elevations are above mean sea level. */
-export const formatGpx = (name: string, track: FullTrack): string =>
+/** GPX 1.1. */
+export const formatGpx = (name: string, track: ExportedTrack): string =>
   [
     XML_DECLARATION,
     '<gpx version="1.1" creator="Downrange" xmlns="http://www.topografix.com/GPX/1/1">',
@@ -53,16 +60,19 @@ export const formatGpx = (name: string, track: FullTrack): string =>
     '',
   ].join('\n');
 
-const formatKmlCoordinates = (position: Waypoint['position']): string =>
-  `${position.lon.toFixed(7)},${position.lat.toFixed(7)}` +
-  ('altitudeM' in position ? `,${position.altitudeM.toFixed(2)}` : '');
+const formatKmlCoordinates = ({
+  lat,
+  lon,
+  altitudeM = 0,
+}: ExportedPosition): string =>
+  `${lon.toFixed(7)},${lat.toFixed(7)},${altitudeM.toFixed(2)}`;
 
 const formatKmlPlacemark = (
   name: string,
   geometry: 'Point' | 'LineString',
-  positions: Waypoint['position'][],
+  positions: ExportedPosition[],
 ): string => {
-  const hasAltitude = positions.every(position => 'altitudeM' in position);
+  const hasAltitude = positions.every(({altitudeM}) => altitudeM !== undefined);
   return (
     `<Placemark>${formatName(name)}<${geometry}>` +
     `<altitudeMode>${hasAltitude ? 'absolute' : 'clampToGround'}</altitudeMode>` +
@@ -72,7 +82,7 @@ const formatKmlPlacemark = (
 };
 
 /** KML 2.2. A line needs two positions, so a shorter track has waypoints only. */
-export const formatKml = (name: string, track: FullTrack): string =>
+export const formatKml = (name: string, track: ExportedTrack): string =>
   [
     XML_DECLARATION,
     '<kml xmlns="http://www.opengis.net/kml/2.2">',

@@ -160,9 +160,11 @@ export class TrackRecorder {
       this.index.indexTrack(previousTrackId, previous.track);
       // Until the new file exists, the previous one holds the last known position.
       // When the write fails, the next start-up closes the older of the two.
-      void append.then(
-        isWritten => isWritten && this.archive.closeTrack(previousTrackId),
-      );
+      void append.then(async isWritten => {
+        if (isWritten) {
+          await this.archive.closeTrack(previousTrackId);
+        }
+      });
     }
     return trackId;
   }
