@@ -1,5 +1,6 @@
 import type {RecoveryServices} from '../recovery/createRecoveryServices';
 import type {ServiceContext, Startable} from '../ServiceContext';
+import {BackgroundRunner} from './BackgroundRunner';
 import {DisplayWakeLock} from './DisplayWakeLock';
 
 export interface BackgroundServices extends Startable {
@@ -8,9 +9,12 @@ export interface BackgroundServices extends Startable {
 
 export const createBackgroundServices = (
   context: ServiceContext,
-  _recovery: RecoveryServices,
-): BackgroundServices => ({
-  displayWakeLock: new DisplayWakeLock(context.adapters.wakeLock),
-  start: () => undefined,
-  stop: () => undefined,
-});
+  recovery: RecoveryServices,
+): BackgroundServices => {
+  const runner = new BackgroundRunner(context, recovery.phoneLocator);
+  return {
+    displayWakeLock: new DisplayWakeLock(context.adapters.wakeLock),
+    start: () => runner.start(),
+    stop: () => runner.stop(),
+  };
+};
