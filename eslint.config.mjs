@@ -123,7 +123,7 @@ export default defineConfig(
     extends: [tseslint.configs.disableTypeChecked],
   },
   {
-    files: ['*.config.js', '.prettierrc.js'],
+    files: ['**/*.config.js', '.prettierrc.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: {__dirname: 'readonly'},

@@ -3,6 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@sayem314',
+  '@exodus',
   'react-redux',
   'immer',
   '@reduxjs',

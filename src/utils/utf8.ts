@@ -1,7 +1,8 @@
-import {Buffer} from 'buffer/';
+import {utf8fromStringLoose, utf8toStringLoose} from '@exodus/bytes/utf8.js';
 
+/** Invalid bytes become the replacement character. A byte-order mark is kept. */
 export const decodeUtf8 = (bytes: Uint8Array): string =>
-  Buffer.from(bytes).toString();
+  utf8toStringLoose(bytes);
 
 export const encodeUtf8 = (text: string): Uint8Array =>
-  new Uint8Array(Buffer.from(text));
+  utf8fromStringLoose(text);
