@@ -1,8 +1,14 @@
 import {createScreenScenarios} from './flightComputerSetUp';
 import type {AppDriver} from './Scenario';
 
+/** Waits until the dialog accepts its confirmation. */
+const openDialog = (buttonName: string) => async (app: AppDriver) => {
+  await app.press(buttonName);
+  await app.advanceTime(500);
+};
+
 const armChannels = async (app: AppDriver) => {
-  await app.press('Arm');
+  await openDialog('Arm')(app);
   await app.press('Arm 2 channels');
 };
 
@@ -12,8 +18,8 @@ export const dashboardScenarios = createScreenScenarios('Dashboard', [
     description: 'A disarmed flight computer on the pad',
     isMainScreen: true,
     interactions: {
-      'arm-dialog': app => app.press('Arm'),
-      'disarm-dialog': app => app.press('Disarm'),
+      'arm-dialog': openDialog('Arm'),
+      'disarm-dialog': openDialog('Disarm'),
       armed: armChannels,
     },
   },
@@ -23,7 +29,7 @@ export const dashboardScenarios = createScreenScenarios('Dashboard', [
       'Tilted, with a low battery, an open channel and a charge on an unused one',
     options: {batteryV: 3.55, armedIndexes: [2], continuityIndexes: [1, 3]},
     prepare: ({accelerometer}) => accelerometer.setTilt(74),
-    interactions: {'arm-dialog': app => app.press('Arm')},
+    interactions: {'arm-dialog': openDialog('Arm')},
   },
   {
     name: 'dashboard-arm-ignored',
@@ -62,7 +68,7 @@ export const dashboardScenarios = createScreenScenarios('Dashboard', [
       computer.setInRange(false);
       await harness.advanceTime(8000);
     },
-    interactions: {'switched-off': app => app.press('I switched it off')},
+    interactions: {'switched-off': openDialog('I switched it off')},
   },
   {
     name: 'dashboard-silent',
@@ -72,7 +78,7 @@ export const dashboardScenarios = createScreenScenarios('Dashboard', [
       computer.isSendingSamples = false;
       await harness.advanceTime(12_000);
     },
-    interactions: {'arm-dialog': app => app.press('Arm')},
+    interactions: {'arm-dialog': openDialog('Arm')},
   },
   {
     name: 'dashboard-out-of-range',
@@ -91,7 +97,7 @@ export const dashboardScenarios = createScreenScenarios('Dashboard', [
       harness.simulation.launchRocket();
       await harness.advanceTime(22_000);
     },
-    interactions: {'disarm-dialog': app => app.press('Disarm')},
+    interactions: {'disarm-dialog': openDialog('Disarm')},
   },
   {
     name: 'dashboard-extremes',

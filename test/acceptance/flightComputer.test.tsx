@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {DOUBLE_TAP_GUARD_MS} from '../../src/screens/shared/flightComputer/useDoubleTapGuard';
 import {renderFlightComputer} from '../flightComputer/renderFlightComputer';
 import {pressControl} from '../support/renderApp';
 
@@ -20,6 +21,7 @@ it.each([
 
     recordState();
     await pressControl('Arm');
+    await harness.advanceTime(DOUBLE_TAP_GUARD_MS);
     await pressControl('Arm 2 channels');
     for (let elapsedMs = 0; elapsedMs < 4000; elapsedMs += 200) {
       recordState();

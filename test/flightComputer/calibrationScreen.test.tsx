@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {holdCalibrationFaces} from '../../dev/scenarios/flightComputerSetUp';
 import {selectCalibrationProgress} from '../../src/core/flightComputer/calibration.selectors';
 import {pressControl} from '../support/renderApp';
@@ -19,7 +19,7 @@ describe('Calibration', () => {
   it('shows the step as paused while the link is down', async () => {
     const {harness, computer} = await renderFlightComputer('Calibration');
     await pressControl('Start calibration');
-    computer.setInRange(false);
+    act(() => computer.setInRange(false));
     await harness.advanceTime(300);
     expect(screen.getByText('Paused: resumes by itself')).toBeOnTheScreen();
   });

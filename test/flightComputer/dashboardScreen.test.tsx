@@ -1,4 +1,5 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {DOUBLE_TAP_GUARD_MS} from '../../src/screens/shared/flightComputer/useDoubleTapGuard';
 import {LIGHT_COLORS} from '../../src/theme';
 import {openScreen, pressControl} from '../support/renderApp';
 import {renderFlightComputer} from './renderFlightComputer';
@@ -22,7 +23,7 @@ describe('Dashboard', () => {
   });
 
   it('names the device and each trigger, and arms only the picked channels', async () => {
-    const {computer} = await renderFlightComputer('Dashboard');
+    const {harness, computer} = await renderFlightComputer('Dashboard');
     await pressControl('Arm');
     expect(screen.getByText('Arm Booster bay #1042?')).toBeOnTheScreen();
     expect(
@@ -30,6 +31,7 @@ describe('Dashboard', () => {
     ).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', {name: 'Channel 3'})).toBeDisabled();
     await pressControl('Channel 1', 'checkbox');
+    await harness.advanceTime(DOUBLE_TAP_GUARD_MS);
     await pressControl('Arm 1 channel');
     expect(computer.channels.map(({armed}) => armed)).toEqual([
       false,
@@ -37,6 +39,13 @@ describe('Dashboard', () => {
       false,
       false,
     ]);
+  });
+
+  it('does not arm on a double tap', async () => {
+    const {computer} = await renderFlightComputer('Dashboard');
+    await pressControl('Arm');
+    await pressControl('Arm 2 channels');
+    expect(computer.getReceivedMessages('setArmed')).toEqual([]);
   });
 
   it('warns before arming a device that is not upright', async () => {
@@ -59,6 +68,7 @@ describe('Dashboard', () => {
     await harness.advanceTime(3200);
     await pressControl('Disarm');
     expect(screen.getByText(/parachutes will not deploy/)).toBeOnTheScreen();
+    await harness.advanceTime(DOUBLE_TAP_GUARD_MS);
     await pressControl('Disarm all');
     expect(computer.isArmed).toBe(false);
   });
@@ -73,7 +83,7 @@ describe('Dashboard', () => {
     await openScreen('Settings');
     await harness.advanceTime(3000);
     expect(screen.getByText('Still armed')).toBeOnTheScreen();
-    computer.setInRange(false);
+    act(() => computer.setInRange(false));
     await harness.advanceTime(200);
     expect(
       screen.getByText('Treat as armed and switch it off'),

@@ -14,7 +14,9 @@ const typeAltitude = (text: string) =>
 describe('Deployment', () => {
   it('sends 700 ft as 213.36 m and reopens as 700 ft', async () => {
     const {harness, computer} = await renderFlightComputer('Deployment');
-    harness.services.store.dispatch(settingsChanged({units: 'imperial'}));
+    await act(async () =>
+      harness.services.store.dispatch(settingsChanged({units: 'imperial'})),
+    );
     await harness.advanceTime(200);
     await typeAltitude('700');
     await pressControl('Save');
@@ -67,7 +69,7 @@ describe('Deployment', () => {
     await typeAltitude('300');
     computer.faults.ignoredCommandCount = 1;
     await pressControl('Save');
-    computer.dropConnection();
+    await act(async () => computer.dropConnection());
     await harness.advanceTime(200);
     await waitUntilLive(harness, computer);
     await harness.advanceTime(200);

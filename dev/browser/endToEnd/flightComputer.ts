@@ -15,6 +15,7 @@ export const flows: EndToEndFlow[] = [
       await app.waitForText('At 300 m');
 
       await app.press('Arm');
+      await app.advanceTime(1000);
       await app.press('Arm 2 channels');
       await app.waitForText(/^Armed$/);
       await app.press('Deployment');

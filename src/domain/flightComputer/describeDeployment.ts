@@ -56,7 +56,7 @@ export const summarizeChannel = (
       const height = formatHeight(channel.thresholdM, units).text;
       return {
         title,
-        detail: hasDelay ? `${height} + ${delay}` : `At ${height}`,
+        detail: hasDelay ? `${delay} after ${height}` : `At ${height}`,
       };
     }
     case 'timeAfterEvent':

@@ -5,12 +5,15 @@ import {useTheme} from '../../theme';
 interface FaceDrawingProps {
   face: CalibrationFace;
   size: number;
+  /** Centers the scene, instead of keeping the table at one height across faces. */
+  isCentered?: boolean;
 }
 
 /** The board is drawn 44 × 84, centered on the origin, with its nose up. */
 const BOARD = {x: -22, y: -42, width: 44, height: 84, rx: 5};
 const TERMINAL_XS = [-13.5, -4.5, 4.5, 13.5];
 const BOARD_THICKNESS = 3;
+const CENTERING_OFFSETS = {x: 20, y: 30, z: 0};
 
 const getBoardTransform = ({axis, sign}: CalibrationFace): string => {
   switch (axis) {
@@ -61,14 +64,18 @@ const SolderSide = () => {
 };
 
 /** The flight computer resting on a table in one orientation. */
-export const FaceDrawing = ({face, size}: FaceDrawingProps) => {
+export const FaceDrawing = ({face, size, isCentered}: FaceDrawingProps) => {
   const {colors} = useTheme();
   const transform = getBoardTransform(face);
   const isFaceDown = face.axis === 'y' && face.sign === 1;
   const edgeOffset =
     face.axis === 'y' ? `0 ${BOARD_THICKNESS}` : `${BOARD_THICKNESS} -1`;
   return (
-    <Svg width={size} height={size} viewBox="0 0 120 120" aria-hidden>
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`0 ${isCentered ? CENTERING_OFFSETS[face.axis] : 0} 120 120`}
+      aria-hidden>
       <Path d="M16 70 H104 L119 109 H1 Z" fill={colors.divider} />
       <Rect x={1} y={108} width={118} height={5} rx={2} fill={colors.outline} />
       <G transform={`translate(${edgeOffset}) ${transform}`}>

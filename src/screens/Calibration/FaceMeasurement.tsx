@@ -52,7 +52,7 @@ export const FaceMeasurement = ({progress, isPaused}: FaceMeasurementProps) => {
           <AppText color="textSecondary" align="center">
             {face.instruction}
           </AppText>
-          <FaceDrawing face={face} size={drawingSize} />
+          <FaceDrawing face={face} size={drawingSize} isCentered />
         </View>
         <View style={styles.pills}>
           {isPaused ? (

@@ -20,6 +20,7 @@ import {formatCount} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import {useServices} from '../../hooks/useServices';
 import {getUserMessage} from '../../utils/errors';
+import {useDoubleTapGuard} from '../shared/flightComputer/useDoubleTapGuard';
 import {ChannelPicker} from './ChannelPicker';
 
 interface ArmDialogProps {
@@ -33,6 +34,7 @@ export const ArmDialog = ({
 }: ArmDialogProps) => {
   const {arming} = useServices().flightComputer;
   const units = useUnits();
+  const isGuarded = useDoubleTapGuard();
   const config = useAppSelector(state => selectDeploymentConfig(state, id));
   const statuses = useAppSelector(state => selectChannelStatuses(state, id));
   const blockReason = useAppSelector(state => selectArmBlockReason(state, id));
@@ -71,7 +73,9 @@ export const ArmDialog = ({
           ? `Arm ${formatCount(pickedIndexes.length, 'channel')}`
           : 'Arm'
       }
-      isConfirmDisabled={blockReason !== null || pickedIndexes.length === 0}
+      isConfirmDisabled={
+        isGuarded || blockReason !== null || pickedIndexes.length === 0
+      }
       onConfirm={armChannels}
       onCancel={onClose}>
       {blockReason !== null && (

@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   text: {flex: 1},
   pillRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   pillColumn: {flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2},
-  stateColumn: {minWidth: 102, alignItems: 'flex-end'},
+  stateColumn: {minWidth: 105, alignItems: 'flex-end'},
 });

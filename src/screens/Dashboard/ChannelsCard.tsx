@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components';
 import type {ChannelStatus} from '../../domain/flightComputer/channelStatus';
@@ -10,10 +11,18 @@ interface ChannelsCardProps {
   statuses: ChannelStatus[];
   config: DeploymentConfig | null;
   units: UnitSystem;
+  /** Shown above the rows. */
+  children?: ReactNode;
 }
 
-export const ChannelsCard = ({statuses, config, units}: ChannelsCardProps) => (
+export const ChannelsCard = ({
+  statuses,
+  config,
+  units,
+  children,
+}: ChannelsCardProps) => (
   <Card style={styles.card}>
+    {children}
     {statuses.map(status => (
       <ChannelRow
         key={status.index}

@@ -5,19 +5,23 @@ import {
 } from '../../core/devices/devices.selectors';
 import {selectChannelStatuses} from '../../core/flightComputer/arming.selectors';
 import {selectDeploymentConfig} from '../../core/flightComputer/deployment.selectors';
+import {selectFreshSample} from '../../core/flightComputer/liveSamples.selectors';
 import {DEVICE_KIND_LABELS} from '../../domain/devices/device';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import type {ScreenProps} from '../../navigation/routes';
 import {BatteryTypePrompt} from '../shared/devices/BatteryTypePrompt';
 import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
+import {ArmedStatusPill} from '../shared/flightComputer/ArmedStatusPill';
 import {RecoveryModeCard} from '../shared/flightComputer/RecoveryModeCard';
 import {UpdateChangesCard} from '../shared/flightComputer/UpdateChangesCard';
+import {TapZone} from '../shared/readiness/TapZone';
+import {useGoForLaunchTap} from '../shared/readiness/useGoForLaunchTap';
+import {SpeechEngineNotice} from '../shared/voice/SpeechEngineNotice';
 import {ArmingControls} from './ArmingControls';
 import {ChannelsCard} from './ChannelsCard';
 import {LiveReadings} from './LiveReadings';
 import {LiveStatusPill} from './LiveStatusPill';
-import {TapZone} from './TapZone';
 
 const LINKS = [
   {icon: 'parachute', label: 'Deployment'},
@@ -32,6 +36,7 @@ export const DashboardScreen = ({
 }: ScreenProps<'Dashboard'>) => {
   const {deviceId} = route.params;
   useKeepAwake();
+  const handleTap = useGoForLaunchTap(deviceId);
   const units = useUnits();
   const device = useAppSelector(state => selectDevice(state, deviceId));
   const isConnected = useAppSelector(state =>
@@ -42,6 +47,9 @@ export const DashboardScreen = ({
   );
   const statuses = useAppSelector(state =>
     selectChannelStatuses(state, deviceId),
+  );
+  const isLive = useAppSelector(
+    state => selectFreshSample(state, deviceId) !== null,
   );
   if (device === null) {
     return <ScreenLayout title={DEVICE_KIND_LABELS.flightComputer} />;
@@ -59,13 +67,16 @@ export const DashboardScreen = ({
           onOpenFirmware={() => navigation.navigate('Firmware', {deviceId})}
         />
       ) : (
-        <TapZone onPress={() => navigation.navigate('GoForLaunch', {deviceId})}>
-          <LiveReadings device={device} />
-          <ChannelsCard statuses={statuses} config={config} units={units} />
+        <TapZone onPress={handleTap}>
+          <LiveReadings device={device} onTap={handleTap} />
+          <ChannelsCard statuses={statuses} config={config} units={units}>
+            {!isLive && <ArmedStatusPill deviceId={deviceId} />}
+          </ChannelsCard>
         </TapZone>
       )}
       <UpdateChangesCard deviceId={deviceId} />
       <BatteryTypePrompt deviceId={deviceId} />
+      <SpeechEngineNotice />
       <LinkTileRow
         links={LINKS.map(link => ({
           ...link,

@@ -12,6 +12,7 @@ import {isAirborne} from '../../domain/flightPhase';
 import {formatCount} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import {useServices} from '../../hooks/useServices';
+import {useDoubleTapGuard} from '../shared/flightComputer/useDoubleTapGuard';
 import {ChannelPicker} from './ChannelPicker';
 
 interface DisarmDialogProps {
@@ -25,6 +26,7 @@ export const DisarmDialog = ({
 }: DisarmDialogProps) => {
   const {arming} = useServices().flightComputer;
   const units = useUnits();
+  const isGuarded = useDoubleTapGuard();
   const config = useAppSelector(state => selectDeploymentConfig(state, id));
   const earlierDisarm = useAppSelector(state =>
     selectUnconfirmedDisarm(state, id),
@@ -54,7 +56,9 @@ export const DisarmDialog = ({
       confirmLabel={
         pickedIndexes.length > 0 ? `Disarm ${pickedLabel}` : 'Disarm'
       }
-      isConfirmDisabled={pickedIndexes.length === 0}
+      isConfirmDisabled={
+        (isInFlight && isGuarded) || pickedIndexes.length === 0
+      }
       onConfirm={() => {
         arming.disarmChannels(id, pickedIndexes);
         onClose();

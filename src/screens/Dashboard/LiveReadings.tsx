@@ -5,11 +5,21 @@ import {
 } from '../../core/flightComputer/liveSamples.selectors';
 import type {Device} from '../../domain/devices/device';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
+import {useLaunchReadiness} from '../shared/readiness/useLaunchReadiness';
+import {VerdictGauge} from '../shared/readiness/VerdictGauge';
+import {VerdictSummary} from '../shared/readiness/VerdictSummary';
 import {PhaseGauge} from './PhaseGauge';
 import {ReadingsHero} from './ReadingsHero';
 
+interface LiveReadingsProps {
+  device: Device;
+  onTap: () => void;
+}
+
+const UNTICKED_NOTICE = 'This computer is not ticked as being in the rocket.';
+
 /** The only part of the dashboard that renders for each published sample. */
-export const LiveReadings = ({device}: {device: Device}) => {
+export const LiveReadings = ({device, onTap}: LiveReadingsProps) => {
   const units = useUnits();
   const sample = useAppSelector(
     state => selectLatestSample(state, device.id)?.sample ?? null,
@@ -19,9 +29,31 @@ export const LiveReadings = ({device}: {device: Device}) => {
       ? null
       : selectSampleAgeMs(state, device.id),
   );
+  const readiness = useLaunchReadiness(device.id);
+  // The verdict then covers other devices only, and must not appear as this one's.
+  const isUnticked = useAppSelector(
+    state => state.rocket.isInRocketByDeviceId[device.id] === false,
+  );
+  const hasLeftPad =
+    sample !== null && ageMs === null && sample.phase !== 'pad';
   return (
     <ReadingsHero
-      gauge={<PhaseGauge phase={sample?.phase ?? null} ageMs={ageMs} />}
+      gauge={
+        hasLeftPad || isUnticked ? (
+          <PhaseGauge phase={sample?.phase ?? null} ageMs={ageMs} />
+        ) : (
+          <VerdictGauge readiness={readiness} />
+        )
+      }
+      summary={
+        !hasLeftPad && (
+          <VerdictSummary
+            readiness={readiness}
+            notice={isUnticked ? UNTICKED_NOTICE : undefined}
+            onPress={onTap}
+          />
+        )
+      }
       sample={sample}
       ageMs={ageMs}
       batteryType={device.batteryType}

@@ -47,12 +47,12 @@ export const AbortCard = ({
       {values.isAbortOnTiltEnabled && (
         <FieldRow>
           {renderField('abortTilt', 'Abort tilt', '°')}
-          {renderField('abortWindow', 'Time from liftoff', 's')}
+          {renderField('abortWindow', 'Abort window', 's')}
         </FieldRow>
       )}
       <AppText variant="caption" color="textSecondary">
         {values.isAbortOnTiltEnabled
-          ? 'If the rocket leans past this tilt within this time, the apogee channels fire at once. Descent channels stay live. Channels that fire at burnout, or on a timer from liftoff or burnout, do not fire.'
+          ? 'If the rocket leans past this tilt within this many seconds of liftoff, the apogee channels fire at once. Descent channels stay live. Channels that fire at burnout, or on a timer from liftoff or burnout, do not fire.'
           : 'Every channel waits for its own trigger, however the rocket flies.'}
       </AppText>
     </Card>

@@ -1,5 +1,3 @@
-import type {FormikErrors} from 'formik';
-import isEmpty from 'lodash/isEmpty';
 import type {ReactNode} from 'react';
 import {
   Banner,
@@ -8,13 +6,12 @@ import {
   PillButton,
   ScreenLayout,
 } from '../../components';
-import {
-  type ChannelFormValues,
-  parseChannelValues,
-} from '../../domain/flightComputer/deploymentForm';
+import {parseChannelValues} from '../../domain/flightComputer/deploymentForm';
+import {formatList} from '../../domain/format';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {AbortCard} from './AbortCard';
 import {ChannelCard} from './ChannelCard';
+import {getChannelErrors, listInvalidFields} from './formErrors';
 import {MismatchDialog} from './MismatchDialog';
 import {
   type DeploymentFormOptions,
@@ -41,15 +38,17 @@ export const DeploymentForm = ({
   const leaveGuard = useLeaveGuard(formik.dirty);
   const isSaving = saveState.step === 'saving';
   const isDisabled = isLocked || isSaving;
-  const channelErrors = errors.channels as
-    FormikErrors<ChannelFormValues>[] | undefined;
+  const invalidFields = listInvalidFields(formik.values, errors);
   const changeField = (name: string, value: unknown) =>
     void formik.setFieldValue(name, value);
 
   const footer = (
     <>
-      {!isEmpty(errors) && (
-        <Banner tone="danger" title="Not saved: fix the fields marked in red" />
+      {invalidFields.length > 0 && (
+        <Banner
+          tone="danger"
+          title={`Not saved: check ${formatList(invalidFields)}`}
+        />
       )}
       {saveState.step === 'failed' && (
         <Banner
@@ -86,7 +85,7 @@ export const DeploymentForm = ({
           key={values.index}
           values={values}
           channel={parseChannelValues(values, config, units)}
-          errors={channelErrors?.[listIndex] ?? {}}
+          errors={getChannelErrors(errors, listIndex)}
           units={units}
           isDisabled={isDisabled}
           onChange={(field, value) =>

@@ -4,8 +4,6 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   AppText,
-  ButtonRow,
-  ConfirmDialog,
   Icon,
   PillButton,
   useChangeAnnouncement,
@@ -20,6 +18,7 @@ import {formatChannelList} from '../../../domain/flightComputer/formatChannelLis
 import {useAppSelector} from '../../../hooks/storeHooks';
 import {useServices} from '../../../hooks/useServices';
 import {createThemedStyles, MAX_COLUMN_WIDTH, SPACING} from '../../../theme';
+import {SwitchOffDialog} from './SwitchOffDialog';
 
 const MAX_HEIGHT_FRACTION = 0.4;
 
@@ -58,30 +57,26 @@ const DisarmAlert = ({alert}: {alert: ArmingAlert}) => {
           </AppText>
         </View>
       </View>
-      <ButtonRow>
-        {isSilent ? (
-          <PillButton
-            label="I switched it off"
-            variant="outline"
-            onPress={() => setIsAsking(true)}
-          />
-        ) : (
-          <PillButton
-            label="Disarm again"
-            variant="outline"
-            onPress={() => arming.disarmChannels(deviceId, channelIndexes)}
-          />
-        )}
-      </ButtonRow>
-      <ConfirmDialog
-        isVisible={isAsking && isSilent}
-        icon="power"
-        title={`Is ${deviceName} switched off?`}
-        message="Its charges stay live for as long as it has power. The alert returns if the device is heard again and is still armed."
-        confirmLabel="It is off"
-        onConfirm={() => arming.acknowledgeSwitchOff(deviceId)}
-        onCancel={() => setIsAsking(false)}
-      />
+      {isSilent ? (
+        <PillButton
+          label="I switched it off"
+          variant="outline"
+          onPress={() => setIsAsking(true)}
+        />
+      ) : (
+        <PillButton
+          label="Disarm again"
+          variant="outline"
+          onPress={() => arming.disarmChannels(deviceId, channelIndexes)}
+        />
+      )}
+      {isAsking && isSilent && (
+        <SwitchOffDialog
+          deviceName={deviceName}
+          onConfirm={() => arming.acknowledgeSwitchOff(deviceId)}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
     </View>
   );
 };

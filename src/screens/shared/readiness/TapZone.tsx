@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import {SCREEN_MARGIN} from '../../theme';
+import {SCREEN_MARGIN} from '../../../theme';
 
 interface TapZoneProps {
   onPress: () => void;
