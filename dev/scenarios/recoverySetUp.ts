@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import {selectFollowedTracker} from '../../src/core/tracking/tracking.selectors';
 import {type GeoPoint, getDestination} from '../../src/domain/geo';
 import type {PhonePosition} from '../../src/domain/phonePosition';
@@ -12,12 +13,13 @@ import type {Simulation} from '../simulator/Simulation';
 
 type TrackerOptions = Parameters<Simulation['addTracker']>[0];
 
+const EXTREME_PACKET_COUNT = 90;
 const FLIGHT_TIMEOUT_MS = 300_000;
 /** Longer than the radio link takes to count as lost. */
-export const LINK_LOSS_MS = 35_000;
-export const LONG_TRACKER_NAME = 'Sustainer nose cone, backup beacon';
+const LINK_LOSS_MS = 35_000;
+const LONG_TRACKER_NAME = 'Sustainer nose cone, backup beacon';
 
-export const getFollowedTrack = (harness: AppHarness): Track | undefined =>
+const getFollowedTrack = (harness: AppHarness): Track | undefined =>
   selectFollowedTracker(harness.getState())?.track;
 
 /** A saved tracker on the pad, heard only by the connected ground station, with the phone nearby. */
@@ -83,21 +85,31 @@ export const walkTo = (
 ): void =>
   phone.setPosition({...getDestination(target, distanceM, 225), ...details});
 
-/** Holds the tracker at 30,000 m, 120 km from the site. */
+/** A tracker that falls through 30,000 m, 120 km from the site. */
 export const setUpExtremeValues = async (harness: AppHarness) => {
-  const position = {...getPositionFromSite(120_000, 305), altitudeM: 30_630};
+  const position = {...getPositionFromSite(120_000, 305), altitudeM: 33_000};
   const tracker = harness.simulation.addTracker({
     name: LONG_TRACKER_NAME,
     serial: 4_021_077,
     position,
   });
-  tracker.packetOverrides = {verticalSpeedMps: -312, horizontalSpeedMps: 148};
+
   const station = harness.simulation.addGroundStation({
     name: 'Flight line base with the tall mast',
   });
   harness.phone.setPosition(getPositionFromSite(25, 250));
   await harness.connectDevice(station, tracker);
   tracker.setInRange(false);
+  tracker.playScript(
+    range(EXTREME_PACKET_COUNT).map(index => ({
+      timeMs: index * 1000,
+      packet: {
+        altitudeM: position.altitudeM - 312 * index,
+        verticalSpeedMps: -312,
+        horizontalSpeedMps: 148,
+      },
+    })),
+  );
   await harness.advanceTime(8000);
   return {tracker, station};
 };

@@ -18,6 +18,7 @@ export const trackerScenarios: Scenario[] = [
   {
     name: 'tracker-on-pad',
     description: 'A tracker on the pad, heard by the ground station',
+    isMainScreen: true,
     setUp: async harness => getPageRoute((await setUpOnPad(harness)).tracker),
   },
   {

@@ -64,7 +64,13 @@ describe('heading', () => {
 
   it('steers by the walking direction without a compass', async () => {
     const {harness} = await renderScreenAfter(setUpWithoutCompass, 'Pointer');
-    harness.phone.setPosition({...LAUNCH_SITE, courseDeg: 130, speedMps: 1.3});
+    act(() =>
+      harness.phone.setPosition({
+        ...LAUNCH_SITE,
+        courseDeg: 130,
+        speedMps: 1.3,
+      }),
+    );
     await harness.advanceTime(200);
     await harness.advanceTime(300);
     expect(screen.getByText('Turn 40° left')).toBeOnTheScreen();
@@ -143,7 +149,7 @@ describe('the last hundred meters', () => {
   it('warns of live charges on the approach, and only once', async () => {
     const {harness, rocket} = await renderScreenAfter(setUpLanded, 'Pointer');
     const walkAndWait = async (distanceM: number) => {
-      walkTo(harness, rocket.getPosition(), distanceM);
+      act(() => walkTo(harness, rocket.getPosition(), distanceM));
       await harness.advanceTime(500);
     };
     expect(screen.queryByText(CHARGE_WARNING)).toBeNull();
@@ -193,7 +199,7 @@ test('after the link is lost at 150 m and the app is killed and reopened, the po
   const arrival = getDestination(LAUNCH_SITE, distanceM, walkingBearingDeg);
   expect(getDistanceM(arrival, rocket.getPosition())).toBeLessThan(radiusM);
 
-  harness.phone.setPosition(arrival);
+  act(() => harness.phone.setPosition(arrival));
   await harness.advanceTime(500);
   await pressControl('Got it');
   expect(

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   setUpDescent,
   setUpLostInAir,
@@ -101,6 +101,30 @@ describe('tracker page', () => {
       ).toHaveLength(expectedCount);
     },
   );
+
+  it('speaks the go-for-launch verdict on a tap on the readings', async () => {
+    const {harness} = await renderScreenAfter(setUpOnPad, 'Tracker', TRACKER);
+    fireEvent.press(screen.getByText('Radio link'));
+    await harness.advanceTime(300);
+    expect(harness.phone.speech.spokenTexts.at(-1)).toMatch(/^Go\b/);
+  });
+
+  it('shows no verdict for a tracker that is not in the rocket', async () => {
+    await renderScreenAfter(
+      async harness => {
+        const {station} = await setUpOnPad(harness);
+        harness.simulation.addOtherFlyerTracker({
+          serial: 5871,
+          channel: station.channel,
+        });
+        await harness.advanceTime(3000);
+      },
+      'Tracker',
+      {deviceId: 'tracker-5871'},
+    );
+    expect(screen.getByText('On the ground')).toBeOnTheScreen();
+    expect(screen.queryByText(/ready$/)).toBeNull();
+  });
 
   it('switches voice off', async () => {
     const {harness} = await renderScreenAfter(setUpOnPad, 'Tracker', TRACKER);

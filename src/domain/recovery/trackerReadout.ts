@@ -24,7 +24,7 @@ export interface TrackerReadout {
   heightM: number | null;
   /** Says what `heightM` is measured from. */
   heightLabel: string;
-  /** Null without a prediction, and once the predicted time has passed without a new fix. */
+  /** Null without a prediction, and while the fix is old. */
   timeToLandingMs: number | null;
   /** True when the last fix was in the air and no other has followed it. */
   isLostInAir: boolean;
@@ -54,9 +54,7 @@ export const getTrackerReadout = (
     heightM: heightM ?? lastFix?.altitudeM ?? null,
     heightLabel: HEIGHT_LABELS[heightReference?.source ?? 'seaLevel'],
     timeToLandingMs:
-      remainingMs !== null && (isFresh || remainingMs > 0)
-        ? Math.max(remainingMs, 0)
-        : null,
+      remainingMs !== null && isFresh ? Math.max(remainingMs, 0) : null,
     isLostInAir:
       isAirborne(phase) &&
       (tracker.isFixRestored || (fixAgeMs ?? 0) > LINK_LOST_AFTER_MS),

@@ -56,7 +56,7 @@ const selectTrackerMarkers = (
       id: `prediction-${serial}`,
       kind: 'prediction',
       label:
-        isStale || timeToLandingMs === null
+        timeToLandingMs === null
           ? 'Predicted landing'
           : `Lands in ${formatDuration(timeToLandingMs)}`,
       isStale,

@@ -34,7 +34,7 @@ const TrackerRow = ({tracker, isOwn, isFollowed}: TrackerRowProps) => {
   return (
     <ListRow
       title={name}
-      subtitle={`${isOwn ? 'Yours' : 'New'} · ${readout.position ? describePhase(readout) : 'no fix'}`}
+      subtitle={`${isOwn ? 'Yours' : 'Unknown'} · ${readout.position ? describePhase(readout) : 'no fix'}`}
       left={
         <IconAvatar
           icon={DEVICE_KIND_ICONS.tracker}

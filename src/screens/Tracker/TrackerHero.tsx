@@ -18,6 +18,7 @@ import {
   formatHeight,
   formatSpeed,
 } from '../../domain/format';
+import type {LaunchReadiness} from '../../domain/readiness/evaluateLaunchReadiness';
 import {DISTANCE_LABELS} from '../../domain/recovery/origin';
 import {
   describePhase,
@@ -27,6 +28,7 @@ import type {UnitSystem} from '../../domain/settings';
 import {getGpsApogeeM} from '../../domain/tracking/track';
 import type {TrackerView} from '../../hooks/recovery/useTrackerView';
 import {useUnits} from '../../hooks/storeHooks';
+import {VerdictGauge} from '../shared/readiness/VerdictGauge';
 import {LocationNotice} from '../shared/recovery/LocationNotice';
 import {PositionRow} from '../shared/recovery/PositionRow';
 import {TrackerSourcePills} from '../shared/recovery/TrackerPills';
@@ -34,6 +36,8 @@ import {PredictionNotice} from './PredictionNotice';
 
 interface TrackerHeroProps {
   view: TrackerView | null;
+  /** Takes the gauge's place before the launch. */
+  readiness: LaunchReadiness | null;
   /** Notices, at the top of the card. */
   children: ReactNode;
 }
@@ -55,7 +59,14 @@ const getPhaseReading = (
 ): Reading | null => {
   if (readout.timeToLandingMs !== null) {
     const quantity = createQuantity(formatDuration(readout.timeToLandingMs));
-    return {label: 'Lands in', quantity, ageMs: readout.staleAgeMs};
+    return {label: 'Lands in', quantity};
+  }
+  if (track.phase === 'pad') {
+    return {
+      label: readout.heightLabel,
+      quantity: formatHeight(readout.heightM, units),
+      ageMs: readout.staleAgeMs,
+    };
   }
   if (track.flight && track.phase !== 'ascent') {
     return {
@@ -72,31 +83,40 @@ const getPhaseReading = (
   );
 };
 
-const WaitingHero = ({view, children}: TrackerHeroProps) => (
+const WaitingHero = ({view, readiness, children}: TrackerHeroProps) => (
   <Hero
     gauge={
-      <RingGauge
-        progress={0}
-        value={view ? 'No fix' : 'No data'}
-        icon={view ? 'satellite-variant' : 'access-point'}
-        isStale
-      />
+      readiness ? (
+        <VerdictGauge readiness={readiness} />
+      ) : (
+        <RingGauge
+          progress={0}
+          value={view ? 'No fix' : 'No data'}
+          icon={view ? 'satellite-variant' : 'access-point'}
+          isStale
+        />
+      )
     }>
+    {' '}
+    {children}{' '}
     <AppText color="textSecondary" align="center">
       {view
         ? 'The tracker has no GPS position yet. Give it a few minutes under open sky.'
         : 'No tracker heard yet. Switch it on, and check that it and the ground station are on the same channel.'}
     </AppText>
     {view && <TrackerSourcePills tracker={view.tracker} />}
-    {children}
   </Hero>
 );
 
-export const TrackerHero = ({view, children}: TrackerHeroProps) => {
+export const TrackerHero = ({view, readiness, children}: TrackerHeroProps) => {
   const units = useUnits();
   const fix = view?.tracker.track.lastFix;
   if (!view || !fix) {
-    return <WaitingHero view={view}>{children}</WaitingHero>;
+    return (
+      <WaitingHero view={view} readiness={readiness}>
+        {children}
+      </WaitingHero>
+    );
   }
   const {tracker, readout, sightLine} = view;
   const {phase, staleAgeMs: ageMs} = readout;
@@ -115,21 +135,25 @@ export const TrackerHero = ({view, children}: TrackerHeroProps) => {
         ageMs,
       }}
       gauge={
-        <RingGauge
-          progress={getGaugeProgress(readout, getGpsApogeeM(tracker.track))}
-          tone={phase === 'landed' ? 'good' : 'info'}
-          label={
-            ageMs !== null && isAirborne(phase)
-              ? 'Last seen'
-              : upperFirst(describePhase(readout))
-          }
-          value={formatHeight(readout.heightM, units)}
-          caption={readout.heightLabel.toLowerCase()}
-          isStale={ageMs !== null}
-        />
+        readiness ? (
+          <VerdictGauge readiness={readiness} />
+        ) : (
+          <RingGauge
+            progress={getGaugeProgress(readout, getGpsApogeeM(tracker.track))}
+            tone={phase === 'landed' ? 'good' : 'info'}
+            label={
+              ageMs !== null && isAirborne(phase)
+                ? 'Last seen'
+                : upperFirst(describePhase(readout))
+            }
+            value={formatHeight(readout.heightM, units)}
+            caption={readout.heightLabel.toLowerCase()}
+            isStale={ageMs !== null}
+          />
+        )
       }>
-      <TrackerSourcePills tracker={tracker} />
       {children}
+      <TrackerSourcePills tracker={tracker} />
       {(sightLine ?? phaseReading) && (
         <TileRow>
           {sightLine && (

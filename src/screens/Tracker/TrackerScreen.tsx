@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {shallowEqual} from 'react-redux';
 import {Banner, ButtonRow, PillButton, ScreenLayout} from '../../components';
 import {selectMonitoring} from '../../core/radio/radio.selectors';
@@ -7,8 +8,12 @@ import {usePhonePositionWatch} from '../../hooks/recovery/usePhonePositionWatch'
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import type {ScreenProps} from '../../navigation/routes';
+import {TapZone} from '../shared/readiness/TapZone';
 import {BatteryTypePrompt} from '../shared/devices/BatteryTypePrompt';
 import {ClockSyncNotice} from '../shared/radio';
+import {useGoForLaunchTap} from '../shared/readiness/useGoForLaunchTap';
+import {VerdictSummary} from '../shared/readiness/VerdictSummary';
+import {SpeechEngineNotice} from '../shared/voice/SpeechEngineNotice';
 import {GroundStationCard} from './GroundStationCard';
 import {HeardTrackersCard} from './HeardTrackersCard';
 import {RadioLinkCard} from './RadioLinkCard';
@@ -17,6 +22,7 @@ import {TrackerHealthCard} from './TrackerHealthCard';
 import {TrackerHero} from './TrackerHero';
 import {TrackerLinks} from './TrackerLinks';
 import {TrackerNotices} from './TrackerNotices';
+import {useTrackerReadiness} from './useTrackerReadiness';
 import {VoiceToggle} from './VoiceToggle';
 
 /** The page of a tracker, or of a ground station with the tracker that it follows. */
@@ -34,6 +40,8 @@ export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
   const hasUnsavedPackets = useAppSelector(selectHasUnsavedPackets);
   const isMonitoring = useAppSelector(selectMonitoring) !== null;
   const isStationPage = trackerSerial === undefined;
+  const readiness = useTrackerReadiness(deviceId, view);
+  const handleTap = useGoForLaunchTap(deviceId);
   useKeepAwake();
   usePhonePositionWatch({shouldPrompt: true});
 
@@ -57,31 +65,38 @@ export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
           />
         </ButtonRow>
       }>
-      <TrackerHero view={view}>
-        <TrackerNotices
-          deviceId={deviceId}
-          trackerSerial={trackerSerial}
-          groundStationId={groundStationId}
-          view={view}
-        />
-        {hasUnsavedPackets && (
-          <Banner
-            tone="danger"
-            title="The track is not being saved"
-            message="The phone is out of storage. Free some space, and copy the position in the meantime."
+      <TapZone onPress={isMonitoring ? noop : handleTap}>
+        <TrackerHero view={view} readiness={readiness}>
+          {readiness && (
+            <VerdictSummary readiness={readiness} onPress={handleTap} />
+          )}
+          <TrackerNotices
+            deviceId={deviceId}
+            trackerSerial={trackerSerial}
+            groundStationId={groundStationId}
+            view={view}
           />
+          {hasUnsavedPackets && (
+            <Banner
+              tone="danger"
+              title="The track is not being saved"
+              message="The phone is out of storage. Free some space, and copy the position in the meantime."
+            />
+          )}
+        </TrackerHero>
+        {view && (
+          <RadioLinkCard view={view} hasGroundStation={hasConnectedStation} />
         )}
-      </TrackerHero>
-      {view && (
-        <RadioLinkCard view={view} hasGroundStation={hasConnectedStation} />
-      )}
-      {view && <TrackerHealthCard view={view} />}
+        {view && <TrackerHealthCard view={view} />}
+        {isStationPage && !isMonitoring && <HeardTrackersCard />}
+        {isStationPage && <GroundStationCard deviceId={deviceId} />}
+      </TapZone>
+      <SpeechEngineNotice />
       <BatteryTypePrompt
         deviceId={deviceId}
         batteryV={isStationPage ? null : view?.tracker.lastPacket.batteryV}
       />
-      {isStationPage && !isMonitoring && <HeardTrackersCard />}
-      {isStationPage && <GroundStationCard deviceId={deviceId} />}
+
       <ClockSyncNotice deviceId={deviceId} />
       <TrackerLinks
         device={isMonitoring ? null : device}
