@@ -6,27 +6,15 @@ import type {ServiceContext} from '../ServiceContext';
 const PRIORITIES = ['readout', 'request', 'callout', 'alert'] as const;
 export type SpeechPriority = (typeof PRIORITIES)[number];
 
-/** An engine that never reports the end of an utterance must not silence the voice. */
-const MAX_CHARACTER_DURATION_MS = 250;
-
-interface Utterance {
-  priority: SpeechPriority;
-  deadlineMs: number;
-}
-
 /** Speaks one text at a time. Nothing is queued: a new text replaces the current one. */
 export class Speaker {
-  private currentUtterance: Utterance | null = null;
+  private currentUtterance: {priority: SpeechPriority} | null = null;
 
   constructor(private readonly context: ServiceContext) {}
 
   /** The priority of what is being spoken; null while silent. */
   get currentPriority(): SpeechPriority | null {
-    const utterance = this.currentUtterance;
-    return utterance &&
-      this.context.clock.getMonotonicMs() < utterance.deadlineMs
-      ? utterance.priority
-      : null;
+    return this.currentUtterance?.priority ?? null;
   }
 
   /** True while silent, or while something less urgent is being spoken. */
@@ -42,12 +30,7 @@ export class Speaker {
   async speakText(text: string, priority: SpeechPriority): Promise<void> {
     const {speech} = this.context.adapters;
     const isInterrupting = this.currentUtterance !== null;
-    const utterance = {
-      priority,
-      deadlineMs:
-        this.context.clock.getMonotonicMs() +
-        text.length * MAX_CHARACTER_DURATION_MS,
-    };
+    const utterance = {priority};
     this.currentUtterance = utterance;
     try {
       const isEngineWorking = await this.checkEngine();
