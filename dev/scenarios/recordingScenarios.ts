@@ -112,6 +112,7 @@ export const recordingScenarios: Scenario[] = [
       backup.powerOff();
       return RECORDINGS;
     },
+    interactions: {scrolled: app => app.scrollTo('Backup')},
   },
   {
     name: 'recordings-long-names',

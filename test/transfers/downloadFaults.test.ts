@@ -182,7 +182,7 @@ describe('an app kill during a download', () => {
     expectExactCopies(harness, computer);
   });
 
-  it.each(range(20))(
+  it.each(range(30))(
     'ends in one exact copy when it falls in storage operation %i',
     async operationCount => {
       const {harness, computer} = await setUpDownload();

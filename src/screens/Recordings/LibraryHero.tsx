@@ -41,7 +41,7 @@ const describeListings = (listings: DeviceListing[], storedCount: number) => {
     };
   }
   return storedCount === 0
-    ? {title: 'No flights yet', message: 'A flight shows here once it lands.'}
+    ? {title: 'No flights yet', message: 'After a flight, tap Download all.'}
     : {
         title: 'Nothing left to download',
         message: 'Tap a flight to review it.',
@@ -80,7 +80,7 @@ export const LibraryHero = ({listings, launches, units}: LibraryHeroProps) => {
             flights.length,
             hasMissingFlights ? `of ${knownCount}` : '',
           )}
-          caption="on this phone"
+          caption="saved"
         />
       }
       left={

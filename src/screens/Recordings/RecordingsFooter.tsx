@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {shallowEqual} from 'react-redux';
-import {ButtonRow, PillButton} from '../../components';
+import {ButtonRow, PillButton, useColumnWidth} from '../../components';
 import {selectIsConnected} from '../../core/devices/devices.selectors';
 import {selectImportProgress} from '../../core/flights/flights.selectors';
 import type {DeviceListing} from '../../core/transfers/deviceListings.selectors';
@@ -21,6 +21,9 @@ interface RecordingsFooterProps {
   onAction: () => void;
 }
 
+/** Below this width, Download all fits beside Import only without its icon. */
+const MIN_WIDTH_FOR_ICON = 340;
+
 const hasNewFlight = ({missingFlights}: DeviceListing): boolean =>
   missingFlights.some(({download}) => download === null);
 
@@ -31,6 +34,7 @@ export const RecordingsFooter = ({
   const navigation = useNavigation<AppNavigation>();
   const {transfers, flights} = useServices();
   const {downloader} = transfers;
+  const isNarrow = useColumnWidth() < MIN_WIDTH_FOR_ICON;
   const batchFlights = useAppSelector(selectBatchFlights);
   const resumableIds = useAppSelector(
     state =>
@@ -67,7 +71,7 @@ export const RecordingsFooter = ({
   const downloadAllButton = (
     <PillButton
       label="Download all"
-      icon="download"
+      icon={isNarrow ? undefined : 'download'}
       isBusy={downloadAll.isBusy}
       onPress={downloadAll.run}
     />

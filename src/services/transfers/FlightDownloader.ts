@@ -1,7 +1,6 @@
 import noop from 'lodash/noop';
 import {
   selectFlight,
-  selectFlightOfDeviceEntry,
   selectStoredFlights,
 } from '../../core/flights/flights.selectors';
 import {
@@ -21,6 +20,7 @@ import {
 } from '../../domain/transfers/downloadRules';
 import type {FlightListEntry} from '../../protocol/messages';
 import type {Unsubscribe} from '../../utils/Emitter';
+import {yieldToEventLoop} from '../../utils/yieldToEventLoop';
 import {DisconnectedError} from '../bluetooth/commandErrors';
 import type {DeviceConnection} from '../bluetooth/ConnectionManager';
 import type {FlightServices} from '../flights/createFlightServices';
@@ -28,6 +28,8 @@ import {toUserFacingError} from '../flights/flightErrors';
 import type {ServiceContext, Startable} from '../ServiceContext';
 import {FlightDownload, RecordingChangedError} from './FlightDownload';
 import type {FlightLister} from './FlightLister';
+
+const FLIGHTS_PER_EVENT_LOOP_TURN = 4;
 
 /** The download queue: one flight at a time, in the order in which they were queued. */
 export class FlightDownloader implements Startable {
@@ -128,6 +130,7 @@ export class FlightDownloader implements Startable {
       const current = selectFlight(this.context.store.getState(), flight.id);
       if (isEmpty && current !== null && isDownloadStopped(current)) {
         await this.library.deleteFlight(flight.id);
+        await yieldToEventLoop();
       }
     }
   }
@@ -146,21 +149,22 @@ export class FlightDownloader implements Startable {
   private async queueEntries(
     items: {connection: DeviceConnection; entry: FlightListEntry}[],
   ): Promise<void> {
-    const findFlight = ({connection, entry}: (typeof items)[number]) =>
-      selectFlightOfDeviceEntry(
-        this.context.store.getState(),
-        connection.deviceId,
-        entry,
-      );
-    const registrations = items
-      .filter(item => findFlight(item) === null)
-      .map(({connection, entry}) =>
-        this.library.registerDownload(connection.identity, entry),
-      );
-    await Promise.allSettled(registrations);
-    // A flight whose registration could not be saved is queued too, so that it fails visibly.
-    this.queueFlights(items.flatMap(item => findFlight(item) ?? []));
-    await Promise.all(registrations);
+    const flightIds: string[] = [];
+    try {
+      for (const {connection, entry} of items) {
+        const {id} = await this.library.registerDownload(
+          connection.identity,
+          entry,
+        );
+        flightIds.push(id);
+        if (flightIds.length % FLIGHTS_PER_EVENT_LOOP_TURN === 0) {
+          await yieldToEventLoop();
+        }
+      }
+    } finally {
+      const state = this.context.store.getState();
+      this.queueFlights(flightIds.flatMap(id => selectFlight(state, id) ?? []));
+    }
   }
 
   private queueFlights(flights: Flight[]): void {
@@ -177,7 +181,9 @@ export class FlightDownloader implements Startable {
         isAwaitingReconnect,
       );
     this.context.store.dispatch(downloadsQueued({flightIds, isNewBatch}));
-    flightIds.forEach(id => this.library.setDownloadState(id, 'queued'));
+    flights
+      .filter(isDownloadStopped)
+      .forEach(({id}) => this.library.setDownloadState(id, 'queued'));
     this.queueRun ??= this.runQueue();
   }
 

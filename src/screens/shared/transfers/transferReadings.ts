@@ -20,7 +20,7 @@ export const formatByteProgress = (
 
 export const getRemainingSizeReading = (byteCount: number): Reading => {
   const [value = '', unit] = formatByteCount(byteCount).split(/\s/);
-  return {label: 'To download', quantity: createQuantity(value, unit)};
+  return {label: 'Remaining', quantity: createQuantity(value, unit)};
 };
 
 export const getTimeLeftReading = (remainingMs: number | null): Reading => ({
