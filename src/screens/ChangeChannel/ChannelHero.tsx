@@ -39,7 +39,7 @@ const useChannelReading = (role: string, device: Device | null) => {
     state => device !== null && !selectIsConnected(state, device.id),
   );
   return {
-    label: `${role} ${isRemembered ? 'was' : 'now'}`,
+    label: isRemembered ? `${role}, last seen` : role,
     quantity: channel
       ? createQuantity(formatRadioChannel(channel))
       : MISSING_QUANTITY,

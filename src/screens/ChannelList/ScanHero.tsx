@@ -40,7 +40,7 @@ const describeScan = (scan: ChannelScan): string => {
     );
   return counts.length === 0
     ? 'No trackers heard.'
-    : `Heard ${formatList(counts)}.\nTap a channel to monitor it.`;
+    : `Heard ${formatList(counts)}.`;
 };
 
 const ScanResultHero = ({
