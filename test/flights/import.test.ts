@@ -74,6 +74,18 @@ describe('import', () => {
     expect(listFlightFiles(harness)).toHaveLength(2);
   });
 
+  it('recognizes a log whose local times have shifted with the time zone', async () => {
+    const harness = await launchTestApp();
+    await importContents(harness, lowRateLog);
+    const shiftedLog = formatBlueRavenLowRate({
+      ...source,
+      startedAt: (source.startedAt ?? 0) + 3_600_000,
+    });
+    expect(await importContents(harness, shiftedLog)).toMatchObject([
+      {outcome: 'duplicate'},
+    ]);
+  });
+
   it('merges a high-rate log that is picked before its low-rate log', async () => {
     const harness = await launchTestApp();
     const results = await importContents(harness, highRateLog, lowRateLog);

@@ -152,6 +152,12 @@ describe('Blue Raven low-rate log', () => {
     expect(samples.altitudeM.at(-1)).toBe(0);
   });
 
+  it('is refused when it ends with a row of totals', async () => {
+    await expect(
+      readLog(`${lowRateLog}Total,,,,23000,9,9,9,9,800000\n`),
+    ).rejects.toThrow('not a sample');
+  });
+
   it('is refused when the rocket never leaves the pad', async () => {
     await expect(
       readLog(formatBlueRavenLowRate(generateRecording({sampleCount: 15}))),
@@ -197,6 +203,15 @@ describe('Altus Metrum log', () => {
     const {fixes} = await readRecording(altusLog);
     expect(fixes.slice(0, 2).map(({timeMs}) => timeMs)).toEqual([-2000, -1000]);
     expect(fixes[0]?.altitudeM).toBeCloseTo(630, -1);
+  });
+
+  it('finds the GPS altitude when the columns are in reverse order', async () => {
+    const reversedLog = altusLog
+      .replace('#', '')
+      .replace(/.+/g, line => line.split(',').reverse().join(','));
+    expect((await readRecording(reversedLog)).fixes).toEqual(
+      (await readRecording(altusLog)).fixes,
+    );
   });
 
   it('has no track and no start time without GPS columns', async () => {

@@ -1,29 +1,27 @@
 import {type CompleteFlight, type Flight, isCompleteFlight} from './flight';
-import {LAUNCH_WINDOW_MS} from './groupFlightsByLaunch';
 
 /** The tracker and the phone detect the same liftoff at slightly different times. */
 const LIFTOFF_TOLERANCE_MS = 60_000;
 
-type StartedFlight = Pick<Flight, 'startedAt'>;
 type ComparableFlight = Pick<
   CompleteFlight,
   'deviceId' | 'startedAt' | 'fingerprint'
 >;
 
-const getStartDifferenceMs = (
-  {startedAt: first}: StartedFlight,
-  {startedAt: second}: StartedFlight,
-): number | null =>
-  first === null || second === null ? null : Math.abs(first - second);
-
-/** True when both hold the same altitude data and neither device nor start time tells them apart. */
+/**
+ * True when both hold the same altitude data. Only a Downrange device's serial
+ * and clock can tell such flights apart: another maker's log has local times,
+ * which shift when the phone changes its time zone.
+ */
 export const isSameRecordedFlight = (
   first: ComparableFlight,
   second: ComparableFlight,
 ): boolean =>
   first.fingerprint === second.fingerprint &&
-  (first.deviceId ?? second.deviceId) === (second.deviceId ?? first.deviceId) &&
-  (getStartDifferenceMs(first, second) ?? 0) <= LAUNCH_WINDOW_MS;
+  (first.deviceId === null ||
+    second.deviceId === null ||
+    (first.deviceId === second.deviceId &&
+      first.startedAt === second.startedAt));
 
 /** True when `flight` is the on-board recording of the flight that `liveFlight` received by radio. */
 export const supersedesLiveFlight = (
@@ -34,7 +32,7 @@ export const supersedesLiveFlight = (
   flight.source.type === 'download' &&
   flight.deviceId === liveFlight.deviceId &&
   isCompleteFlight(flight) &&
-  (getStartDifferenceMs(flight, liveFlight) ?? Infinity) <=
+  Math.abs((flight.startedAt ?? NaN) - (liveFlight.startedAt ?? NaN)) <=
     LIFTOFF_TOLERANCE_MS;
 
 type DetailedFlight = Pick<

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type {Flight} from './flight';
 
-export const LAUNCH_WINDOW_MS = 5 * 60_000;
+const LAUNCH_WINDOW_MS = 5 * 60_000;
 
 type GroupableFlight = Pick<
   Flight,

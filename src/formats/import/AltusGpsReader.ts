@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import minBy from 'lodash/minBy';
 import type {RecordedFix} from '../../domain/flights/recording';
 import type {CsvColumn, CsvHeader} from '../csv/CsvHeader';
 import type {CsvRow} from '../csv/CsvRow';
@@ -8,6 +10,17 @@ const MIN_SATELLITE_COUNT = 4;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2150;
 const DATE_COLUMNS = ['year', 'month', 'day', 'hour', 'minute', 'second'];
+
+/** The barometer's column has the same name, and data tools rename the second one. */
+const findGpsAltitudeColumn = (header: CsvHeader): CsvColumn | null => {
+  const longitudeIndex = header.findColumn('longitude')?.index ?? 0;
+  const columns = compact([
+    header.findColumn('altitude.1'),
+    header.findColumn('altitude', 1),
+    header.findColumn('altitude'),
+  ]);
+  return minBy(columns, ({index}) => Math.abs(index - longitudeIndex)) ?? null;
+};
 
 /** Reads the GPS columns of an Altus Metrum log, where each fix repeats on every row until the next. */
 export class AltusGpsReader {
@@ -26,8 +39,7 @@ export class AltusGpsReader {
       ...['locked', 'nsat', 'latitude', 'longitude'].map(name =>
         header.findColumn(name),
       ),
-      // The first `altitude` is the barometer's. Data tools rename the second one.
-      header.findColumn('altitude', 1) ?? header.findColumn('altitude.1'),
+      findGpsAltitudeColumn(header),
     ];
   }
 

@@ -30,7 +30,10 @@ export class SampleCollector {
   sampleCount = 0;
   lastTimeMs = -Infinity;
 
-  constructor(private readonly timeColumn: CsvColumn) {}
+  constructor(
+    private readonly timeColumn: CsvColumn,
+    private readonly maxGapMs = Infinity,
+  ) {}
 
   get samples(): SampleColumns {
     return sliceSamples(this.columns, 0, this.sampleCount);
@@ -40,6 +43,12 @@ export class SampleCollector {
   addSample(row: CsvRow): number {
     const timeMs = readTimeMs(row, this.timeColumn);
     if (timeMs > this.lastTimeMs) {
+      if (timeMs - this.lastTimeMs > this.maxGapMs && this.sampleCount > 0) {
+        throw row.createError(
+          this.timeColumn,
+          'is much later than the row above. Rows are missing, or this row is not a sample',
+        );
+      }
       this.lastTimeMs = timeMs;
     } else if (timeMs < this.lastTimeMs - MAX_TIME_REVERSAL_MS) {
       throw row.createError(

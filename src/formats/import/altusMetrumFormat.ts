@@ -167,6 +167,6 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
 }
 
 export const altusMetrumFormat: CsvFormat<Promise<FlightLog>> = {
-  requiredColumns: ['serial', 'time', 'state_name', 'height'],
+  requiredColumns: ['serial', 'flight', 'time', 'state_name', 'height'],
   createReader: header => new AltusMetrumReader(header),
 };

@@ -4,6 +4,8 @@ import type {BlueRavenClock} from './flightLog';
 import {readTimeMs} from './SampleCollector';
 
 export const FLIGHT_TIME_COLUMN = 'Flight_Time_(s)';
+/** A Blue Raven logs at a fixed rate, so a longer gap is a row such as a spreadsheet's totals. */
+export const MAX_ROW_GAP_MS = 10_000;
 const SYNC_PERIOD_MS = 250;
 /** A spreadsheet shows, and then saves, `13:00:28.884` as `00:28.9`. */
 const TIME_WITHOUT_HOURS = /^\d{1,2}:\d\d[.,]\d+$/;

@@ -4,7 +4,11 @@ import {
   splitAcceleration,
 } from '../../domain/flights/splitAcceleration';
 import type {CsvFormat} from '../csv/CsvFormat';
-import {FLIGHT_TIME_COLUMN, readBlueRavenClock} from './blueRavenClock';
+import {
+  FLIGHT_TIME_COLUMN,
+  MAX_ROW_GAP_MS,
+  readBlueRavenClock,
+} from './blueRavenClock';
 import {findRepeatedRuns, type IndexRange} from './findRepeatedRuns';
 import type {BlueRavenClock, FlightLog} from './flightLog';
 import {SampleCollector} from './SampleCollector';
@@ -25,6 +29,7 @@ export const blueRavenHighRateFormat: CsvFormat<Promise<FlightLog>> = {
   createReader: header => {
     const collector = new SampleCollector(
       header.requireColumn(FLIGHT_TIME_COLUMN),
+      MAX_ROW_GAP_MS,
     );
     const xColumn = header.requireColumn('Accel_X');
     const yColumn = header.requireColumn('Accel_Y');

@@ -5,7 +5,11 @@ import type {
 import {METERS_PER_FOOT} from '../../domain/format/units';
 import type {CsvFormat} from '../csv/CsvFormat';
 import {assertFlightLog} from './assertFlightLog';
-import {FLIGHT_TIME_COLUMN, readBlueRavenClock} from './blueRavenClock';
+import {
+  FLIGHT_TIME_COLUMN,
+  MAX_ROW_GAP_MS,
+  readBlueRavenClock,
+} from './blueRavenClock';
 import type {BlueRavenClock, FlightLog} from './flightLog';
 import {SampleCollector} from './SampleCollector';
 
@@ -46,6 +50,7 @@ export const blueRavenLowRateFormat: CsvFormat<Promise<FlightLog>> = {
   createReader: header => {
     const collector = new SampleCollector(
       header.requireColumn(FLIGHT_TIME_COLUMN),
+      MAX_ROW_GAP_MS,
     );
     const altitudeColumn = header.requireColumn(ALTITUDE_COLUMN);
     const upColumn = header.findColumn('Velocity_Up');
