@@ -58,6 +58,15 @@ describe('entering a target', () => {
     expect(screen.getByText('1.00 km')).toBeOnTheScreen();
   });
 
+  it('keeps the target selected after a look at the map', async () => {
+    await renderScreenAfter(setUpOnPad, 'EnterTarget');
+    await submitCoordinates('35.356, -117.808');
+    await pressControl('Map');
+    expect(screen.getByLabelText('Map marker: Target')).toBeOnTheScreen();
+    await pressControl('Pointer');
+    expect(screen.getByRole('radio', {name: 'Coordinates'})).toBeChecked();
+  });
+
   it('shows the error beside the field and saves nothing', async () => {
     const {harness} = await renderEnterTarget();
     await submitCoordinates('-117.8, 35.3');

@@ -142,7 +142,7 @@ describe('the last hundred meters', () => {
     await renderScreenAfter(setUpAtRocket, 'Pointer');
     await pressControl('Got it');
     expect(screen.getByText('The rocket is near')).toBeOnTheScreen();
-    expect(screen.getByText('Signal at the ground station')).toBeOnTheScreen();
+    expect(screen.getByText('Radio signal')).toBeOnTheScreen();
     expect(getArrowAngleDeg).toThrow('pointer-arrow');
   });
 

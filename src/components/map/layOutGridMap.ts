@@ -22,10 +22,14 @@ import {
 
 const MIN_GRID_SPACING = 48;
 const MIN_RING_SPACING = 80;
-const LEGEND_SIZE = {width: 180, height: 56};
+const LEGEND_HEIGHT = 56;
+const LEGEND_WIDTH_BEFORE_BAR = 48;
+/** The Map screen's buttons, at the bottom right of the uncovered area. */
+const CONTROLS_SIZE = {width: 64, height: 176};
 const LABEL_PADDING = 16;
 const LABEL_HEIGHT = 20;
 const MAX_LABEL_WIDTH = 260;
+const COVERED_MARKER_CLEARANCE = 6;
 const TRAIL_SAMPLE_COUNT = 40;
 const TRAIL_SAMPLE_SIZE = {width: 4, height: 4};
 
@@ -111,7 +115,7 @@ const requestMarkerLabel = (marker: PlacedMarker, fontScale: number) => {
     candidates: [
       Math.max(marker.circleRadius, radius),
       radius,
-      MARKER_SIZES.tracker / 2 + size.height + 1,
+      MARKER_SIZES.tracker / 2 + COVERED_MARKER_CLEARANCE,
     ].flatMap(distance =>
       getFramesAround(
         marker.point,
@@ -161,10 +165,19 @@ export const layOutGridMap = (
   ).map(({label, arc}) => ({label, points: arc.map(project)}));
 
   const trailPoints = content.trail.map(project);
+  const cell = getRoundLength(MIN_GRID_SPACING * metersPerPoint, units);
+  const cellWidth = cell.lengthM / metersPerPoint;
+  const bottom = area.y + area.height;
   const legendFrame = {
     x: 0,
-    y: area.y + area.height - LEGEND_SIZE.height,
-    ...LEGEND_SIZE,
+    y: bottom - LEGEND_HEIGHT,
+    width: LEGEND_WIDTH_BEFORE_BAR + cellWidth,
+    height: LEGEND_HEIGHT,
+  };
+  const controlsFrame = {
+    x: area.width - CONTROLS_SIZE.width,
+    y: bottom - CONTROLS_SIZE.height,
+    ...CONTROLS_SIZE,
   };
   const labels: PlacedLabel[] = placeLabels(
     [
@@ -178,13 +191,11 @@ export const layOutGridMap = (
         ),
       })),
     ],
-    [legendFrame, ...visibleMarkers.map(({frame}) => frame)],
+    [legendFrame, controlsFrame, ...visibleMarkers.map(({frame}) => frame)],
     sampleTrail(trailPoints),
     area,
   );
 
-  const cell = getRoundLength(MIN_GRID_SPACING * metersPerPoint, units);
-  const cellWidth = cell.lengthM / metersPerPoint;
   const gridAnchor = {lat: round(center.lat, 1), lon: round(center.lon, 1)};
   return {
     gridPath: createGridPath(project(gridAnchor), cellWidth, size),

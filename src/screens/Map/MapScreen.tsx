@@ -34,8 +34,9 @@ import {useTileStatus} from './useTileStatus';
 
 const NO_POINTS: GeoPoint[] = [];
 /** Keeps fitted markers and their labels clear of the edges, the legend and the buttons. */
-const FIT_MARGIN = {horizontal: 64, vertical: 44};
-const MIN_FIT_LENGTH = 60;
+const FIT_WIDTH_RATIO = 0.66;
+const FIT_VERTICAL_MARGIN = 64;
+const MIN_FIT_HEIGHT = 80;
 const MAX_STRIP_HEIGHT_RATIO = 0.46;
 
 export const MapScreen = ({navigation, route}: ScreenProps<'Map'>) => {
@@ -67,10 +68,10 @@ export const MapScreen = ({navigation, route}: ScreenProps<'Map'>) => {
   const bottom = stripSize.height + bottomInset;
   const padding = useMemo(() => ({top, bottom}), [top, bottom]);
   const camera = useMapCamera(markers, trail, {
-    width: Math.max(mapSize.width - 2 * FIT_MARGIN.horizontal, MIN_FIT_LENGTH),
+    width: mapSize.width * FIT_WIDTH_RATIO,
     height: Math.max(
-      mapSize.height - top - bottom - 2 * FIT_MARGIN.vertical,
-      MIN_FIT_LENGTH,
+      mapSize.height - top - bottom - 2 * FIT_VERTICAL_MARGIN,
+      MIN_FIT_HEIGHT,
     ),
   });
 

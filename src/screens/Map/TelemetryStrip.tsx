@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {
   AppText,
@@ -21,6 +22,7 @@ import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import type {AppNavigation} from '../../navigation/routes';
 import {MonitoringBanner} from '../shared/radio';
 import {LocationNotice} from '../shared/recovery/LocationNotice';
+import {SharePositionButton} from '../shared/recovery/SharePositionButton';
 import {TrackerSourcePills} from '../shared/recovery/TrackerPills';
 
 interface TelemetryStripProps {
@@ -29,6 +31,8 @@ interface TelemetryStripProps {
   /** The tracker picker. */
   children: ReactNode;
 }
+
+const MIN_FOUR_TILE_WIDTH = 375;
 
 /** Live values of the displayed tracker, or the way to the entered coordinates without one. */
 export const TelemetryStrip = ({
@@ -44,6 +48,9 @@ export const TelemetryStrip = ({
     state => selectSightLine(state, fix ?? enteredTarget),
     shallowEqual,
   );
+  // A second row of tiles would cover half of a small phone's map.
+  const hasRoomForSpeed =
+    useWindowDimensions().width >= MIN_FOUR_TILE_WIDTH || sightLine === null;
   const ageMs = view?.readout.staleAgeMs;
 
   return (
@@ -60,7 +67,7 @@ export const TelemetryStrip = ({
               ageMs={ageMs}
             />
           )}
-          {fix && (
+          {fix && hasRoomForSpeed && (
             <ValueTile
               label="Vertical"
               quantity={formatSpeed(fix.verticalSpeedMps, units)}
@@ -93,21 +100,16 @@ export const TelemetryStrip = ({
         <LocationNotice variant="banner" />
       )}
       <ButtonRow>
-        {fix && (
-          <PillButton
-            label="Share position"
-            icon="share-variant"
-            variant="outline"
-            onPress={() =>
-              navigation.navigate('SharePosition', {trackerSerial})
-            }
-          />
-        )}
+        {fix && <SharePositionButton trackerSerial={trackerSerial} />}
         <PillButton
           label="Pointer"
           icon="navigation"
           onPress={() =>
-            navigation.navigate('Pointer', {trackerSerial}, {pop: true})
+            navigation.navigate(
+              'Pointer',
+              {trackerSerial},
+              {pop: true, merge: true},
+            )
           }
         />
       </ButtonRow>

@@ -5,6 +5,7 @@ import type {TrackerView} from '../../hooks/recovery/useTrackerView';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useServices} from '../../hooks/useServices';
 import type {AppNavigation} from '../../navigation/routes';
+import {useIsNarrow} from '../shared/recovery/useIsNarrow';
 
 interface MarkAsRecoveredButtonProps {
   view: TrackerView;
@@ -16,6 +17,7 @@ export const MarkAsRecoveredButton = ({
   variant,
 }: MarkAsRecoveredButtonProps) => {
   const navigation = useNavigation<AppNavigation>();
+  const isNarrow = useIsNarrow();
   const {tracking} = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const markAsRecovered = useAsyncAction(async () => {
@@ -28,7 +30,10 @@ export const MarkAsRecoveredButton = ({
   return (
     <>
       <PillButton
-        label="Mark as recovered"
+        label={
+          isNarrow && variant === 'primary' ? 'Recovered' : 'Mark as recovered'
+        }
+        accessibilityLabel="Mark as recovered"
         icon={variant === 'text' ? 'check-circle-outline' : undefined}
         variant={variant}
         onPress={() => setIsConfirming(true)}

@@ -29,6 +29,7 @@ import {LocationNotice} from '../shared/recovery/LocationNotice';
 import {LostInAirBanner} from '../shared/recovery/LostInAirBanner';
 import {NoPositionCard} from '../shared/recovery/NoPositionCard';
 import {PositionRow} from '../shared/recovery/PositionRow';
+import {SharePositionButton} from '../shared/recovery/SharePositionButton';
 import {TargetPicker} from '../shared/recovery/TargetPicker';
 import {
   TrackerSourcePills,
@@ -102,14 +103,7 @@ export const PointerScreen = ({navigation, route}: ScreenProps<'Pointer'>) => {
             <MarkAsRecoveredButton view={targetView} variant="primary" />
           )}
           {targetView && !isAboutToRecover && (
-            <PillButton
-              label="Share position"
-              icon="share-variant"
-              variant="outline"
-              onPress={() =>
-                navigation.navigate('SharePosition', {trackerSerial})
-              }
-            />
+            <SharePositionButton trackerSerial={trackerSerial} />
           )}
           <PillButton
             label="Map"

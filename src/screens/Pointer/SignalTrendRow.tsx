@@ -19,9 +19,9 @@ interface SignalTrendRowProps {
 
 export const SignalTrendRow = ({link, nowMs}: SignalTrendRowProps) => (
   <View style={styles.row}>
-    <View accessible>
+    <View accessible style={styles.text}>
       <AppText variant="caption" color="textSecondary">
-        Signal at the ground station
+        Radio signal
       </AppText>
       <QuantityText quantity={formatQuantity(link.reception.rssiDbm, 'dBm')} />
     </View>
@@ -30,6 +30,7 @@ export const SignalTrendRow = ({link, nowMs}: SignalTrendRowProps) => (
 );
 
 const styles = StyleSheet.create({
+  text: {flexShrink: 1},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -97,8 +97,7 @@ const WaitingHero = ({view, readiness, children}: TrackerHeroProps) => (
         />
       )
     }>
-    {' '}
-    {children}{' '}
+    {children}
     <AppText color="textSecondary" align="center">
       {view
         ? 'The tracker has no GPS position yet. Give it a few minutes under open sky.'

@@ -19,6 +19,8 @@ import {
 } from '../../domain/devices/device';
 import {formatRadioChannel} from '../../domain/radio/channelPlans';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const isGroundStation = ({kind}: Device): boolean => kind === 'groundStation';
 
 /** The facts that differ between a tracker's and a ground station's page; compare with `shallowEqual`. */
@@ -52,7 +54,9 @@ export const selectTrackerPage = (state: RootState, deviceId: string) => {
     subtitle: [
       kindLabel,
       `#${serial}`,
-      ...(channel ? [formatRadioChannel(channel)] : []),
+      ...(channel
+        ? [formatRadioChannel(channel).replace(/ /g, NO_BREAK_SPACE)]
+        : []),
     ].join(' · '),
   };
 };

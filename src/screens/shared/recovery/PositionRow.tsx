@@ -1,7 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {AppText, IconButton} from '../../../components';
 import {
+  AppText,
+  IconButton,
+  QuantityText,
+  useCardContentWidth,
+} from '../../../components';
+import {
+  createQuantity,
   formatAge,
   formatCoordinates,
   formatHeight,
@@ -12,7 +18,7 @@ import {usePositionSharing} from '../../../hooks/recovery/usePositionSharing';
 import type {TrackerView} from '../../../hooks/recovery/useTrackerView';
 import {useUnits} from '../../../hooks/storeHooks';
 import type {AppNavigation} from '../../../navigation/routes';
-import {SPACING} from '../../../theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 
 interface PositionRowProps {
   view: TrackerView;
@@ -27,6 +33,7 @@ export const PositionRow = ({view, position}: PositionRowProps) => {
   const {copyPosition} = usePositionSharing(
     createSharedPosition(tracker, name, {position, searchRadiusM: null}, nowMs),
   );
+  const textWidth = useCardContentWidth() - 2 * (MIN_TOUCH_SIZE + SPACING.sm);
   const isStale = readout.staleAgeMs !== null;
   return (
     <View style={styles.row}>
@@ -37,9 +44,12 @@ export const PositionRow = ({view, position}: PositionRowProps) => {
           {isStale ? 'Last position' : 'Position'} ·{' '}
           {formatAge(readout.fixAgeMs ?? 0)}
         </AppText>
-        <AppText variant="heading" color={isStale ? 'textSecondary' : 'text'}>
-          {formatCoordinates(position)}
-        </AppText>
+        <QuantityText
+          quantity={createQuantity(formatCoordinates(position))}
+          variant="heading"
+          color={isStale ? 'textSecondary' : 'text'}
+          maxWidth={textWidth}
+        />
         <AppText variant="caption" color="textSecondary">
           {altitude.text} above sea level
         </AppText>
