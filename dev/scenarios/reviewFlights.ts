@@ -3,10 +3,6 @@ import {
   type CompleteFlight,
   isCompleteFlight,
 } from '../../src/domain/flights/flight';
-import {
-  decodeRecording,
-  encodeRecording,
-} from '../../src/formats/recording/recordingCodec';
 import type {AppHarness} from '../harness/AppHarness';
 import type {SimulatedDevice} from '../simulator/devices/SimulatedDevice';
 import {encodeTrackerRecording} from '../simulator/flight/encodeFlightRecordings';
@@ -78,12 +74,14 @@ export const addTrackerFlight = (
     -HOUR_MS,
   );
   rocket.stop();
-  const recording = decodeRecording(
-    encodeTrackerRecording(rocket, tracker, new SeededRandom(1)),
-  );
   tracker.transfers.storeRecording({
     startedAt: rocket.liftoffAtMs,
-    bytes: encodeRecording({...recording, isSimulated}),
+    bytes: encodeTrackerRecording(
+      rocket,
+      tracker,
+      new SeededRandom(1),
+      isSimulated,
+    ),
   });
   return downloadFlight(harness, tracker);
 };

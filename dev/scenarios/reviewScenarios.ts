@@ -44,7 +44,9 @@ export const reviewScenarios: Scenario[] = [
         await app.press('Zoom in');
         await app.press('Zoom in');
       },
-      report: app => app.scrollTo('Samples'),
+      replay: app => app.scrollTo('Events'),
+      events: app => app.scrollTo('Rename'),
+      report: app => app.scrollTo('Abort on tilt'),
       rename: app => app.press('Rename'),
       move: app => app.press('Move to launch'),
       delete: app => app.press('Delete'),

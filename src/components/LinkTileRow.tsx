@@ -58,10 +58,9 @@ const useStyles = createThemedStyles(({colors}) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
-    minHeight: 78,
-    paddingVertical: SPACING.sm,
+    paddingTop: 15,
+    paddingBottom: 14,
     paddingHorizontal: 2,
     borderRadius: 20,
     backgroundColor: colors.card,

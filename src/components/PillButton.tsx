@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE + 2 - 2 * OUTLINE_WIDTH,
     paddingHorizontal: SPACING.sm - OUTLINE_WIDTH,
   },
-  label: {...TEXT_VARIANTS.bodyStrong, flexShrink: 1},
+  label: {...TEXT_VARIANTS.bodyStrong, flexShrink: 1, marginVertical: 0},
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   cell: {flexGrow: 1, minWidth: '48%', maxWidth: '100%'},
 });

@@ -1,5 +1,5 @@
 import {useWindowDimensions, View} from 'react-native';
-import Svg, {Circle} from 'react-native-svg';
+import {CircularProgress} from 'react-native-circular-progress';
 import {createQuantity, type Quantity} from '../domain/format';
 import {
   createThemedStyles,
@@ -47,16 +47,6 @@ export const RingGauge = ({
   const styles = useStyles();
   const ringSize = useGaugeSize() - 2 * RIM_WIDTH;
   const discSize = ringSize - 2 * (RING_WIDTH + DISC_GAP);
-  const center = ringSize / 2;
-  const radius = center - RING_WIDTH / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circleProps = {
-    cx: center,
-    cy: center,
-    r: radius,
-    fill: 'none',
-    strokeWidth: RING_WIDTH,
-  };
   const quantity = typeof value === 'string' ? createQuantity(value) : value;
   const renderSmallText = (text: string | undefined) =>
     text !== undefined && (
@@ -78,31 +68,30 @@ export const RingGauge = ({
         [label, quantity.text, caption].filter(Boolean).join(', ')
       }
       style={styles.rim}>
-      <Svg width={ringSize} height={ringSize}>
-        <Circle {...circleProps} stroke={colors.divider} />
-        {progress > 0 && (
-          <Circle
-            {...circleProps}
-            stroke={colors.status[isStale ? 'unknown' : tone].ring}
-            strokeLinecap="round"
-            strokeDasharray={[circumference * progress, circumference]}
-            transform={`rotate(-90 ${center} ${center})`}
-          />
+      <CircularProgress
+        size={ringSize}
+        width={RING_WIDTH}
+        fill={progress * 100}
+        rotation={0}
+        lineCap="round"
+        tintColor={colors.status[isStale ? 'unknown' : tone].ring}
+        backgroundColor={colors.divider}>
+        {() => (
+          <View style={[styles.disc, {width: discSize, height: discSize}]}>
+            {renderSmallText(label)}
+            <QuantityText
+              quantity={quantity}
+              variant="hero"
+              fontSize={quantity.unit === '' ? 26 : 30}
+              color={isStale ? 'onHeaderSecondary' : 'onHeader'}
+              maxWidth={discSize - 12}
+              maxFontScale={1}
+            />
+            {renderSmallText(caption)}
+            {icon && <Icon name={icon} size={18} color="accent" />}
+          </View>
         )}
-      </Svg>
-      <View style={[styles.disc, {width: discSize, height: discSize}]}>
-        {renderSmallText(label)}
-        <QuantityText
-          quantity={quantity}
-          variant="hero"
-          fontSize={quantity.unit === '' ? 26 : 30}
-          color={isStale ? 'onHeaderSecondary' : 'onHeader'}
-          maxWidth={discSize - 12}
-          maxFontScale={1}
-        />
-        {renderSmallText(caption)}
-        {icon && <Icon name={icon} size={18} color="accent" />}
-      </View>
+      </CircularProgress>
     </View>
   );
 };
@@ -116,9 +105,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     boxShadow: SHADOWS.raised,
   },
   disc: {
-    position: 'absolute',
-    top: RIM_WIDTH + RING_WIDTH + DISC_GAP,
-    left: RIM_WIDTH + RING_WIDTH + DISC_GAP,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
   selected: {backgroundColor: colors.selected},

@@ -76,7 +76,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'space-between',
     paddingVertical: SPACING.sm,
     paddingHorizontal: TILE_PADDING,
     borderRadius: RADIUS.tile,

@@ -16,7 +16,7 @@ export const flows: EndToEndFlow[] = [
       await app.press('Save');
       await app.waitForText('First flight');
       await app.press('Compare');
-      await app.waitForText('Mean apogee');
+      await app.waitForText('Apogee above pad');
     },
   },
 ];

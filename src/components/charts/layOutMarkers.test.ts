@@ -18,8 +18,8 @@ const createLayout = (startMs = 0, endMs = 95_000) =>
   );
 
 test('time ticks are round', () => {
-  const labels = createLayout(1234, 4321).timeTicks.map(({label}) => label);
-  expect(labels).toEqual(['2 s', '3 s', '4 s']);
+  const labels = createLayout(1234, 5321).timeTicks.map(({label}) => label);
+  expect(labels).toEqual(['2 s', '3 s', '4 s', '5 s']);
 });
 
 test('simultaneous events share one label', () => {

@@ -88,7 +88,7 @@ export const layOutMarkers = (
     const candidates = [
       MARKER_RADIUS + 2,
       MARKER_RADIUS + LABEL_HEIGHT,
-    ].flatMap(radius => getFramesAround(center, radius, labelSize));
+    ].flatMap(radius => getFramesAround(center, radius, labelSize, true));
     return {text, candidates};
   });
   const dotSize = {width: 2 * MARKER_RADIUS, height: 2 * MARKER_RADIUS};

@@ -22,7 +22,9 @@ export interface TimeChartLayout {
 
 /** chart-kit's insets around the plot, with its time labels hidden; `left` excludes the value labels. */
 const PLOT_INSETS = {top: 16, right: 18, bottom: 12, left: 18};
-const MIN_TIME_TICK_SPACING = 46;
+const TIME_LABEL_GAP = 10;
+/** A shorter range can have ticks at fractions of a second. */
+const MIN_WHOLE_SECOND_SPAN_MS = 10_000;
 const MIN_VALUE_SPAN = 4;
 /** Room above the highest value for an event label. */
 const HEADROOM_RATIO = 0.12;
@@ -31,6 +33,9 @@ export const formatTick = (value: number, unit: string): string => {
   const [, decimals = ''] = String(Number(value.toFixed(2))).split('.');
   return `${formatNumber(value, decimals.length)} ${unit}`;
 };
+
+const estimateTickWidth = (value: number, unit: string): number =>
+  estimateTextWidth(formatTick(value, unit).replace(/\d/g, '0'), MIN_FONT_SIZE);
 
 const getValueDomain = (lines: readonly ChartLine[]): [number, number] => {
   const values = lines.flatMap(({points}) => points.map(({value}) => value));
@@ -53,10 +58,7 @@ export const layOutTimeChart = (
   const valueDomain = getValueDomain(lines);
   const [minValue, maxValue] = valueDomain;
   const labelWidths = valueDomain.map(value =>
-    estimateTextWidth(
-      formatTick(Math.round(value), unit).replace(/\d/g, '0'),
-      MIN_FONT_SIZE,
-    ),
+    estimateTickWidth(Math.round(value), unit),
   );
   // The left inset leaves 10 points beside the labels, which they may use.
   const valueLabelWidth = Math.ceil(Math.max(...labelWidths)) - 8;
@@ -72,7 +74,11 @@ export const layOutTimeChart = (
     x: plot.x + ((timeMs - range.startMs) / spanMs) * plot.width,
     y: plot.y + ((maxValue - value) / (maxValue - minValue)) * plot.height,
   });
-  const stepMs = getNiceStep((spanMs * MIN_TIME_TICK_SPACING) / plot.width);
+  const lastTimeS =
+    Math.round(range.endMs / 1000) +
+    (spanMs < MIN_WHOLE_SECOND_SPAN_MS ? 0.5 : 0);
+  const tickSpacing = estimateTickWidth(lastTimeS, 's') + TIME_LABEL_GAP;
+  const stepMs = getNiceStep((spanMs * tickSpacing) / plot.width);
   const timeTicks = getTicks(range.startMs, range.endMs, stepMs).map(
     timeMs => ({
       x: projectPoint(timeMs, minValue).x,

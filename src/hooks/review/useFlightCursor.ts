@@ -22,48 +22,55 @@ export const useFlightCursor = (
   const firstTimeMs = Math.max(0, startMs);
   const cursorMs = useSharedValue(Math.max(initialTimeMs, startMs));
   const [timeMs, setTimeMs] = useState(Math.max(initialTimeMs, startMs));
-  const [isPlaying, setIsPlaying] = useState(false);
+  // Null while paused. A shared value is written asynchronously, so it cannot supply this.
+  const [playFromMs, setPlayFromMs] = useState<number | null>(null);
+  const isPlaying = playFromMs !== null;
   const [speed, setSpeed] = useState(1);
 
   useEffect(() => {
-    if (!isPlaying) {
+    if (playFromMs === null) {
       return undefined;
     }
     // The user starts the replay, and its motion is the content.
     cursorMs.set(
       withTiming(endMs, {
-        duration: (endMs - cursorMs.get()) / speed,
+        duration: (endMs - playFromMs) / speed,
         easing: Easing.linear,
         reduceMotion: ReduceMotion.Never,
       }),
     );
     const timer = setInterval(() => {
       setTimeMs(cursorMs.get());
-      setIsPlaying(cursorMs.get() < endMs);
+      if (cursorMs.get() >= endMs) {
+        setPlayFromMs(null);
+      }
     }, READOUT_INTERVAL_MS);
     return () => {
       clearInterval(timer);
       cancelAnimation(cursorMs);
     };
-  }, [cursorMs, endMs, isPlaying, speed]);
+  }, [cursorMs, endMs, playFromMs, speed]);
 
   const seekTo = useCallback(
     (targetMs: number) => {
       cursorMs.set(targetMs);
       setTimeMs(targetMs);
-      setIsPlaying(false);
+      setPlayFromMs(null);
     },
     [cursorMs],
   );
 
   const togglePlayback = () => {
-    const isAtEnd = cursorMs.get() >= endMs;
-    seekTo(isAtEnd && !isPlaying ? firstTimeMs : cursorMs.get());
-    setIsPlaying(!isPlaying);
+    const currentMs = cursorMs.get();
+    const nextMs = !isPlaying && currentMs >= endMs ? firstTimeMs : currentMs;
+    seekTo(nextMs);
+    setPlayFromMs(isPlaying ? null : nextMs);
   };
 
-  const cycleSpeed = () =>
+  const cycleSpeed = () => {
     setSpeed(PLAYBACK_SPEEDS[PLAYBACK_SPEEDS.indexOf(speed) + 1] ?? 1);
+    setPlayFromMs(isPlaying ? cursorMs.get() : null);
+  };
 
   return {
     cursorMs,

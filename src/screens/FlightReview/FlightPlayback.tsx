@@ -11,6 +11,7 @@ import {FlightChartPanel} from '../shared/review/FlightChartPanel';
 import {FootNote} from '../shared/review/FootNote';
 import {describeMissingQuantities} from './describeFlight';
 import {FlightHero} from './FlightHero';
+import {GroundTrackCard} from './GroundTrackCard';
 import {TiltReplayCard} from './TiltReplayCard';
 
 interface LoadedPlaybackProps {
@@ -59,11 +60,12 @@ const LoadedPlayback = ({flight, overview}: LoadedPlaybackProps) => {
       {tilt.status === 'failed' && (
         <Banner tone="danger" title="No tilt replay" message={tilt.message} />
       )}
+      {flight.hasTrack && <GroundTrackCard flight={flight} />}
     </>
   );
 };
 
-/** The summary, the charts and the tilt replay. The summary does not need the flight's file. */
+/** The summary, and everything that is drawn from the flight's file. */
 export const FlightPlayback = ({flight}: {flight: CompleteFlight}) => {
   const {reader} = useServices().flights;
   const overview = useLoadResult(

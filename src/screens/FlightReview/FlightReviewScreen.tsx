@@ -1,7 +1,7 @@
 import {Card, DetailRow, ScreenLayout, StateMessage} from '../../components';
 import {selectFlight} from '../../core/flights/flights.selectors';
 import {isCompleteFlight} from '../../domain/flights/flight';
-import {formatByteCount, formatNumber} from '../../domain/format';
+import {formatByteCount, formatDate, formatNumber} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import type {ScreenProps} from '../../navigation/routes';
 import {DeploymentReportCard} from './DeploymentReportCard';
@@ -10,7 +10,6 @@ import {EventsCard} from './EventsCard';
 import {FlightHeaderActions} from './FlightHeaderActions';
 import {FlightLinks} from './FlightLinks';
 import {FlightPlayback} from './FlightPlayback';
-import {GroundTrackCard} from './GroundTrackCard';
 
 export const FlightReviewScreen = ({
   navigation,
@@ -43,11 +42,10 @@ export const FlightReviewScreen = ({
     );
   }
 
-  const start = describeStart(flight.startedAt);
   return (
     <ScreenLayout
       title={flight.name}
-      subtitle={`${flight.deviceName} · ${start}`}
+      subtitle={`${flight.deviceName} · ${describeStart(flight.startedAt, formatDate)}`}
       headerRight={
         <FlightHeaderActions
           flight={flight}
@@ -55,7 +53,6 @@ export const FlightReviewScreen = ({
         />
       }>
       <FlightPlayback key={flight.id} flight={flight} />
-      {flight.hasTrack && <GroundTrackCard flight={flight} units={units} />}
       <EventsCard flight={flight} units={units} />
       <FlightLinks
         flight={flight}
@@ -68,7 +65,7 @@ export const FlightReviewScreen = ({
       )}
       <Card title="Recording">
         <DetailRow label="Device" value={flight.deviceName} />
-        <DetailRow label="Liftoff" value={start} />
+        <DetailRow label="Liftoff" value={describeStart(flight.startedAt)} />
         <DetailRow label="Source" value={SOURCE_LABELS[flight.source.type]} />
         <DetailRow label="Samples" value={formatNumber(flight.sampleCount)} />
         <DetailRow label="Size" value={formatByteCount(flight.byteCount)} />

@@ -19,14 +19,13 @@ import {
   formatDistance,
 } from '../../domain/format';
 import {type GeoPoint, getBearingDeg, getDistanceM} from '../../domain/geo';
-import type {UnitSystem} from '../../domain/settings';
 import {useLoadResult} from '../../hooks/review/useLoadResult';
+import {useUnits} from '../../hooks/storeHooks';
 import {useServices} from '../../hooks/useServices';
 import {RADIUS} from '../../theme';
 
 interface GroundTrackCardProps {
   flight: CompleteFlight;
-  units: UnitSystem;
 }
 
 const MAP_HEIGHT = 260;
@@ -37,8 +36,8 @@ const NO_PADDING = {top: 0, bottom: 0};
 const GroundTrack = ({
   track,
   flight,
-  units,
 }: GroundTrackCardProps & {track: GeoPoint[]}) => {
+  const units = useUnits();
   const region = fitRegion(track, {
     width: useCardContentWidth() - 2 * FIT_MARGIN,
     height: MAP_HEIGHT - 2 * FIT_MARGIN,
@@ -95,7 +94,7 @@ const GroundTrack = ({
   );
 };
 
-export const GroundTrackCard = ({flight, units}: GroundTrackCardProps) => {
+export const GroundTrackCard = ({flight}: GroundTrackCardProps) => {
   const {reader} = useServices().flights;
   const track = useLoadResult(
     useCallback(() => reader.loadGroundTrack(flight.id), [reader, flight.id]),
@@ -109,7 +108,7 @@ export const GroundTrackCard = ({flight, units}: GroundTrackCardProps) => {
         <Banner tone="danger" title="No ground track" message={track.message} />
       )}
       {track.status === 'loaded' && (
-        <GroundTrack track={track.value} flight={flight} units={units} />
+        <GroundTrack track={track.value} flight={flight} />
       )}
     </Card>
   );

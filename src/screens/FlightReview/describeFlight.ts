@@ -11,14 +11,16 @@ import {
 } from '../shared/review/chartKinds';
 
 export const SOURCE_LABELS: Record<FlightSource['type'], string> = {
-  download: 'Downloaded from the device',
+  download: 'Downloaded',
   liveTrack: 'Received live by radio',
   import: 'Imported from a file',
   recovered: 'Recovered from storage',
 };
 
-export const describeStart = (startedAt: Flight['startedAt']): string =>
-  startedAt === null ? 'Date unknown' : formatDateTime(startedAt);
+export const describeStart = (
+  startedAt: Flight['startedAt'],
+  formatTime = formatDateTime,
+): string => (startedAt === null ? 'Date unknown' : formatTime(startedAt));
 
 /** Says which charts are left out and why; null when the flight has every quantity. */
 export const describeMissingQuantities = (

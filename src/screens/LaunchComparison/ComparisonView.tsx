@@ -70,12 +70,12 @@ export const ComparisonView = ({
         gauge={
           <RingGauge
             progress={1}
-            label="Mean apogee"
+            label="Average"
             value={formatHeight(mean(apogeesM), units)}
             caption="above pad"
           />
         }
-        left={{label: 'Highest', quantity: formatHeight(highestM, units)}}
+        left={{label: 'Top apogee', quantity: formatHeight(highestM, units)}}
         right={{
           label: 'Spread',
           quantity: formatHeight(highestM - Math.min(...apogeesM), units),
