@@ -16,7 +16,7 @@ import {writeExportZip} from './writeExportZip';
 /** Virtual time. The largest recording takes about 30 minutes on the simulated link. */
 const TIMEOUT_MS = 4 * 60 * 60_000;
 
-export interface AltimeterLog {
+interface AltimeterLog {
   fileName: string;
   recording: Recording;
 }

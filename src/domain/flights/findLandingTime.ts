@@ -9,7 +9,7 @@ const MAX_REST_RATE_MPS = 1;
 /** How far the weather can move the barometer while the rocket lies on the ground. */
 const GROUND_DRIFT_M = 15;
 /** The rocket has touched down once it is this close to its resting height. */
-const TOUCHDOWN_MARGIN_M = 1;
+const TOUCHDOWN_MARGIN_M = 2;
 
 /** Returns the time of touchdown; null when the log does not end at rest after a descent. */
 export const findLandingTimeMs = (
@@ -23,13 +23,15 @@ export const findLandingTimeMs = (
     return null;
   }
 
+  const isAtRest = (startMs: number, stopMs: number) =>
+    Math.abs(getRatePerS(profile, startMs, stopMs)) <= MAX_REST_RATE_MPS;
   const restStartMs = timesMs.find(
     (timeMs, index) =>
       timeMs > apogee.timeMs &&
       timeMs + REST_DURATION_MS <= endMs &&
       Math.abs((values[index] ?? 0) - finalHeightM) <= GROUND_DRIFT_M &&
-      Math.abs(getRatePerS(profile, timeMs, timeMs + REST_DURATION_MS)) <=
-        MAX_REST_RATE_MPS,
+      isAtRest(timeMs, timeMs + REST_DURATION_MS) &&
+      isAtRest(timeMs, endMs),
   );
   if (restStartMs === undefined) {
     return null;
@@ -38,7 +40,7 @@ export const findLandingTimeMs = (
   return (
     timesMs.find(
       (timeMs, index) =>
-        timeMs >= restStartMs &&
+        timeMs >= restStartMs - REST_DURATION_MS &&
         (values[index] ?? 0) <= restHeightM + TOUCHDOWN_MARGIN_M,
     ) ?? restStartMs
   );

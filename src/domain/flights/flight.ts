@@ -11,7 +11,7 @@ export const normalizeFlightName = (name: string): string =>
     .slice(0, MAX_FLIGHT_NAME_LENGTH)
     .join('');
 
-export type DownloadState =
+type DownloadState =
   'queued' | 'downloading' | 'paused' | 'failed' | 'complete';
 
 export type FlightSource =

@@ -34,7 +34,7 @@ export interface Recording extends RecordingInfo {
   fixes: RecordedFix[];
 }
 
-export interface TrackerFix extends RecordedFix {
+interface TrackerFix extends RecordedFix {
   verticalSpeedMps: number;
   horizontalSpeedMps: number;
 }
