@@ -32,7 +32,7 @@ const cueLog = async (log: TrackerLog): Promise<TrackerLog> => {
 
 /**
  * Plays the tracker with the most rows of a log file through a newly connected
- * ground station, and follows it. It runs in a browser too. Rejects with
+ * ground station, follows it, and moves the phone to the station. It runs in a browser too. Rejects with
  * UserFacingError when the file is refused.
  */
 export const playLogFile = async (
@@ -56,6 +56,8 @@ export const playLogFile = async (
     station,
     await harness.waitForResult(cueLog(log)),
   );
+  const {lat, lon} = station.position;
+  harness.phone.setPosition({lat, lon});
   harness.services.tracking.followTracker(playback.trackerSerial);
   return {
     ...playback,

@@ -4,7 +4,7 @@ import {TrackBuilder} from '../../src/domain/tracking/TrackBuilder';
 import type {TrackerPacket} from '../../src/domain/tracking/trackerPacket';
 
 export const SERIES_PAD = {lat: 40.5, lon: -119, altitudeM: 1200};
-export const SERIES_START_TIME_MS = Date.UTC(2026, 8, 12, 17);
+const SERIES_START_TIME_MS = Date.UTC(2026, 8, 12, 17);
 
 export const createPacket = (
   fields: Partial<TrackerPacket> = {},

@@ -35,6 +35,16 @@ describe('fix filter', () => {
     expect(points.slice(3)).toMatchObject([FAR_AWAY, FAR_AWAY]);
   });
 
+  it('does not let a fix after a gap confirm an outlier', () => {
+    const {points} = new PacketSeries()
+      .move(3)
+      .move(1, 0, 0, FAR_AWAY)
+      .skip(60)
+      .move(1)
+      .buildTrack();
+    expect(points).toMatchObject(Array(4).fill(SERIES_PAD));
+  });
+
   it('does not let two unrelated outliers confirm each other', () => {
     const series = new PacketSeries()
       .move(3)
@@ -87,6 +97,14 @@ describe('fix filter', () => {
     const {lastFix} = series.buildTrack();
     series.move(40, 200, 0, {...series.position, verticalSpeedMps: 0});
     expect(series.buildTrack()).toMatchObject({phase: 'ascent', lastFix});
+  });
+
+  it('does not take a position frozen just after liftoff as the pad', () => {
+    const series = new PacketSeries().move(3).move(1, 100);
+    series
+      .move(8, 200, 0, {...series.position, verticalSpeedMps: 0})
+      .move(3, 200);
+    expect(series.buildTrack().flight?.pad).toMatchObject(SERIES_PAD);
   });
 
   it('takes the position but not the altitude of a 2D fix', () => {

@@ -46,6 +46,9 @@ export const isSamePosition = (a: TrackFix, b: TrackFix): boolean =>
 const getSpeedMps = (fix: TrackFix): number =>
   Math.hypot(fix.verticalSpeedMps, fix.horizontalSpeedMps);
 
+const getSeparationM = (a: TrackFix, b: TrackFix): number =>
+  Math.hypot(getDistanceM(a, b), a.altitudeM - b.altitudeM);
+
 /** Whether a rocket could fly from `from` to `to`, given their times and reported speeds. */
 export const isReachable = (from: TrackFix, to: TrackFix): boolean => {
   const elapsedS = (to.timeMs - from.timeMs) / 1000;
@@ -54,9 +57,18 @@ export const isReachable = (from: TrackFix, to: TrackFix): boolean => {
       (UNREPORTED_ACCELERATION_MPS2 * elapsedS) / 2,
     MAX_SPEED_MPS,
   );
-  const distanceM = Math.hypot(
-    getDistanceM(from, to),
-    to.altitudeM - from.altitudeM,
+  return (
+    elapsedS > 0 &&
+    getSeparationM(from, to) <= GPS_ERROR_M + meanSpeedMps * elapsedS
   );
-  return elapsedS > 0 && distanceM <= GPS_ERROR_M + meanSpeedMps * elapsedS;
 };
+
+/** Whether `fix` agrees with the `held` fix rather than with the `last` accepted one. */
+export const isHeldFixConfirmed = (
+  last: TrackFix,
+  held: TrackFix,
+  fix: TrackFix,
+): boolean =>
+  isReachable(held, fix) &&
+  (!isReachable(last, fix) ||
+    getSeparationM(held, fix) < getSeparationM(last, fix));

@@ -19,6 +19,9 @@ const MAX_ASCENT_MS = 180_000;
 /** More than the noise of GPS altitude. */
 const MIN_APOGEE_DROP_M = 10;
 
+/** The longest time from apogee until a descent is confirmed. */
+const MAX_CONFIRMATION_MS = 20_000;
+
 export interface FlightProgress {
   phase: FlightPhase;
   flight: TrackFlight;
@@ -56,9 +59,21 @@ const estimateLiftoffTimeMs = (pad: TrackFix, firstFix: TrackFix): number => {
   return Math.max(pad.timeMs, Math.round(firstFix.timeMs - climbMs));
 };
 
+/** An older maximum was not reached on the flight that is about to be confirmed. */
+export const updateHighestFix = (
+  highestFix: TrackFix | null,
+  fix: TrackFix,
+): TrackFix =>
+  highestFix &&
+  highestFix.altitudeM > fix.altitudeM &&
+  fix.timeMs - highestFix.timeMs <= MAX_CONFIRMATION_MS
+    ? highestFix
+    : fix;
+
 export const startFlight = (
   {kind, firstFix}: Motion,
   restingFix: TrackFix | null,
+  highestFix: TrackFix,
 ): FlightProgress => {
   // A rest at the altitude where a descent begins was the apogee.
   const pad =
@@ -72,7 +87,7 @@ export const startFlight = (
         ? estimateLiftoffTimeMs(pad, firstFix)
         : firstFix.timeMs,
       pad,
-      apogee: firstFix,
+      apogee: highestFix,
       landing: null,
     },
   };

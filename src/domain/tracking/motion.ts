@@ -1,3 +1,4 @@
+import {isSamePosition} from './fixFilter';
 import type {TrackFix} from './track';
 
 /** Faster than any road, lift or thermal. */
@@ -35,7 +36,10 @@ export const classifyMotion = ({
 };
 
 export const updateMotion = (motion: Motion | null, fix: TrackFix): Motion => {
-  const kind = classifyMotion(fix);
+  // A position that freezes in boost can report zero speed. It is not a rest.
+  const isFrozenClimb =
+    motion?.kind === 'climbing' && isSamePosition(motion.lastFix, fix);
+  const kind = isFrozenClimb ? 'climbing' : classifyMotion(fix);
   const isContinued =
     motion?.kind === kind &&
     fix.timeMs > motion.lastFix.timeMs &&

@@ -75,6 +75,15 @@ describe('liftoff', () => {
     expect(track).toMatchObject({phase: 'descent', flight: {pad: SERIES_PAD}});
   });
 
+  it('keeps the apogee when the first fix after liftoff is at the top', () => {
+    const series = new PacketSeries()
+      .move(5)
+      .skip(20, 50)
+      .move(1)
+      .move(10, -20);
+    expect(getGpsApogeeM(series.buildTrack())).toBeCloseTo(1000);
+  });
+
   it('dates a liftoff after a long silence on the pad by the climb', () => {
     const series = new PacketSeries().move(5).skip(3600).move(10, 100);
     expect(getFlightDurationS(series.buildTrack())).toBeLessThan(15);

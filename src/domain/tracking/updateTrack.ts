@@ -2,11 +2,17 @@ import {isAirborne} from '../flightPhase';
 import {getDistanceM} from '../geo';
 import {
   getPacketFix,
+  isHeldFixConfirmed,
   isReachable,
   isRepeatedOrLate,
   isSamePosition,
 } from './fixFilter';
-import {advanceFlight, isLiftoff, startFlight} from './flightProgress';
+import {
+  advanceFlight,
+  isLiftoff,
+  startFlight,
+  updateHighestFix,
+} from './flightProgress';
 import {
   classifyMotion,
   getLevelDurationMs,
@@ -45,6 +51,8 @@ export interface TrackState extends Track, SpacedTrail {
   heldPacket: ReceivedPacket | null;
   motion: Motion | null;
   restingFix: TrackFix | null;
+  /** The highest recent fix since `restingFix`. It can be the apogee of a flight that is confirmed only on the way down. */
+  highestFix: TrackFix | null;
   /** The packets that open a new track if `motion` turns out to be a liftoff. */
   launchPackets: ReceivedPacket[];
   driftFixes: TrackFix[];
@@ -62,6 +70,7 @@ export const EMPTY_TRACK: TrackState = {
   heldPacket: null,
   motion: null,
   restingFix: null,
+  highestFix: null,
   launchPackets: [],
   driftFixes: [],
 };
@@ -136,14 +145,16 @@ const applyFlightRules = (
   const restingFix = isResting(motion, previous.restingFix)
     ? fix
     : previous.restingFix;
-  let track = {...previous, motion, restingFix};
+  const highestFix =
+    restingFix === fix ? fix : updateHighestFix(previous.highestFix, fix);
+  let track = {...previous, motion, restingFix, highestFix};
   track.launchPackets = updateLaunchPackets(track, motion, received);
 
   if (isLiftoff(track.phase, track.flight, motion, restingFix)) {
     if (track.flight) {
       return track.launchPackets;
     }
-    const progress = startFlight(motion, restingFix);
+    const progress = startFlight(motion, restingFix, highestFix);
     const start = extendTrail(
       EMPTY_TRAIL,
       progress.flight.pad ?? motion.firstFix,
@@ -255,12 +266,12 @@ export const updateTrack = (
   ) {
     return {type: 'continued', track, points: []};
   }
-  if (lastFix === null || isReachable(lastFix, fix)) {
-    return acceptPackets(track, [received]);
-  }
   const heldFix = heldPacket && getUsableFix(track, heldPacket);
-  return heldPacket && heldFix && isReachable(heldFix, fix)
-    ? acceptPackets(track, [heldPacket, received])
+  if (lastFix && heldFix && isHeldFixConfirmed(lastFix, heldFix, fix)) {
+    return acceptPackets(track, [heldPacket, received]);
+  }
+  return lastFix === null || isReachable(lastFix, fix)
+    ? acceptPackets(track, [received])
     : {type: 'continued', track: {...track, heldPacket: received}, points: []};
 };
 

@@ -72,6 +72,7 @@ describe('readCsvTable', () => {
       'an index column',
       TABLE.replace(/^(?=Name)/m, ',').replace(/^(?=Zo|Bob)/gm, '7,'),
     ],
+    ['a comment', TABLE.replace('Bob', '# Paused, briefly\nBob')],
     ['a repeated header', TABLE.replace('Bob', `${HEADER}Bob`)],
     ['a cut-off last line', `${TABLE}Eve,12`],
   ])('reads %s', async (_name, text) => {
@@ -111,6 +112,12 @@ describe('readCsvTable', () => {
       HEADER +
       rows.map(([name, height]) => `"${name}",${height},,a\r\n`).join('');
     expect(await readText(text)).toEqual(rows);
+  });
+
+  it('reads a full row that starts with # as data', async () => {
+    expect(await readText(`${HEADER}#1 Nose,1,2,a\n`)).toEqual([
+      ['#1 Nose', 1, 2],
+    ]);
   });
 
   it('counts lines across chunks', async () => {

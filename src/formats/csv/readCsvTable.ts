@@ -10,10 +10,15 @@ import {CHUNK_BYTE_COUNT, LineChunkReader} from './LineChunkReader';
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
 
+/** A full row that starts with `#` is data, such as a name or a spreadsheet's `#REF!`. */
+const isComment = (cells: string[], columnCount: number): boolean =>
+  cells[0]?.[0] === '#' &&
+  (cells.length < columnCount || cells.slice(1).every(isBlank));
+
 /** A blank row, a comment, or the header again where two logs were joined. */
 const isSkippedRow = (cells: string[], headerCells: string[]): boolean =>
   cells.every(isBlank) ||
-  cells[0]?.[0] === '#' ||
+  isComment(cells, headerCells.length) ||
   (cells[1] === headerCells[1] && isEqual(cells, headerCells));
 
 const countLineEnds = (cells: string[]): number =>
