@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     justifyContent: 'space-around',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingVertical: SPACING.md,
   },
 });

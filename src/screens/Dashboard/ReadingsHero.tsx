@@ -12,6 +12,7 @@ import {
   formatVoltage,
 } from '../../domain/format';
 import type {UnitSystem} from '../../domain/settings';
+import {COMPACT_MAX_FONT_SCALE} from '../../theme';
 
 interface ReadingsHeroProps {
   gauge: ReactNode;
@@ -84,6 +85,7 @@ export const ReadingsHero = ({
             variant="caption"
             color="textSecondary"
             align="center"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.axis}>
             {axis} {formatAcceleration(sample?.[field] ?? null).text}
           </AppText>
@@ -95,5 +97,5 @@ export const ReadingsHero = ({
 
 const styles = StyleSheet.create({
   axes: {flexDirection: 'row', justifyContent: 'center', marginVertical: -4},
-  axis: {width: '30%'},
+  axis: {width: '33%'},
 });
