@@ -29,7 +29,7 @@ export interface SimulationOptions {
   link?: Partial<LinkOptions>;
 }
 
-export interface LaunchOptions extends Partial<FlightOptions> {
+interface LaunchOptions extends Partial<FlightOptions> {
   /** The devices in the rocket. Defaults to all of the user's flight computers and trackers. */
   devices?: SimulatedDevice[];
   /** Whether an independent altimeter deploys too. Defaults to true unless a flight computer aboard is armed. */

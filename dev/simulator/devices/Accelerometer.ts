@@ -11,7 +11,7 @@ const RESTING_NOISE_G = 0.003;
 const SHAKING_NOISE_G = 0.35;
 
 /** The axis that points up. Z is the rocket's long axis, so `+z` is upright. */
-export type Orientation = `${'+' | '-'}${keyof Vector3}`;
+type Orientation = `${'+' | '-'}${keyof Vector3}`;
 
 /** A flight computer's accelerometer while it is handled on the ground. */
 export class Accelerometer {

@@ -49,7 +49,7 @@ export interface DeviceEnvironment {
 }
 
 /** A count of Infinity makes its fault permanent. */
-export interface CommandFaults {
+interface CommandFaults {
   /** The next identity reads that report serial 0. */
   serialZeroReadCount: number;
   /** The next messages from the phone that are neither executed nor answered. */

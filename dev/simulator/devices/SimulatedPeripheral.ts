@@ -117,11 +117,6 @@ export abstract class SimulatedPeripheral implements Peripheral {
     this.connection?.sendFrame(deviceMessageCodec.encodeMessage(message));
   }
 
-  /** Queues arbitrary bytes in the notification stream. */
-  sendBytes(bytes: Uint8Array): void {
-    this.connection?.sendFrame(bytes);
-  }
-
   startStream(pullMessage: () => DeviceMessage | null): void {
     this.connection?.startStream(() => {
       const message = pullMessage();

@@ -10,7 +10,7 @@ import {
 import type {FlightState} from './FlightState';
 import type {Parachute} from './getNextFlightState';
 
-export interface PyroOutputs {
+interface PyroOutputs {
   isChannelArmed(index: number): boolean;
   /** Returns whether a charge went off, which needs continuity. */
   fireChannel(index: number): boolean;

@@ -9,7 +9,7 @@ import {getDelayToNextPeriodMs, TimerGroup} from '../TimerGroup';
 import type {LinkOptions} from './LinkOptions';
 import {NotificationQueue} from './NotificationQueue';
 
-export interface DeviceEndpoint {
+interface DeviceEndpoint {
   onWrite: (bytes: Uint8Array) => void;
   onClose: () => void;
 }

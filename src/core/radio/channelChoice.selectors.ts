@@ -19,7 +19,7 @@ import {
 } from '../tracking/tracking.selectors';
 import {selectChannelScan, selectOwnChannel} from './radio.selectors';
 
-export interface TrackerChannel {
+interface TrackerChannel {
   serial: number;
   name: string;
   channel: RadioChannel;

@@ -18,7 +18,7 @@ export interface ChannelChange {
  * `split`: the devices read back different channels.
  * `otherChannel`: they agree, but not on the requested one.
  */
-export type ChannelChangeOutcome =
+type ChannelChangeOutcome =
   'changed' | 'otherChannel' | 'split' | 'unconfirmed';
 
 export const getChangeOutcome = ({

@@ -6,7 +6,7 @@ import {
   type RadioChannel,
 } from './channelPlans';
 
-export interface PlanScan {
+interface PlanScan {
   plan: ChannelPlan;
   /** Channels 1 to this number have been scanned. */
   scannedChannelCount: number;
