@@ -39,9 +39,11 @@ const downloadPartly = async (harness: AppHarness) => {
 
 const createAltusMetrumLog = (): Uint8Array => {
   const rows = generateFlight().samples.map(({timeMs, altitudeM}) =>
-    [2718, timeMs / 1000, timeMs < 0 ? 'pad' : 'boost', altitudeM].join(),
+    [2718, 3, timeMs / 1000, timeMs < 0 ? 'pad' : 'boost', altitudeM].join(),
   );
-  return encodeUtf8(['serial,time,state_name,height', ...rows].join('\n'));
+  return encodeUtf8(
+    ['serial,flight,time,state_name,height', ...rows].join('\n'),
+  );
 };
 
 export const recordingScenarios: Scenario[] = [

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   AppText,
   Icon,
@@ -19,6 +19,9 @@ import {useUnits} from '../../hooks/storeHooks';
 import type {AppNavigation} from '../../navigation/routes';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
 import {formatStartTime} from './formatStartTime';
+
+/** The apogee moves below the name when it would leave the name less than this. */
+const MIN_NAME_WIDTH = 96;
 
 const SOURCE_LABELS: Record<FlightSource['type'], string | null> = {
   download: null,
@@ -54,6 +57,7 @@ export const LaunchHeaderRow = ({launch}: {launch: Launch}) => {
 
 export const StoredFlightRow = ({flight}: {flight: CompleteFlight}) => {
   const navigation = useNavigation<AppNavigation>();
+  const {fontScale} = useWindowDimensions();
   const apogee = formatHeight(flight.apogeeM, useUnits());
   const origin = [flight.deviceName, SOURCE_LABELS[flight.source.type]]
     .filter(Boolean)
@@ -69,7 +73,7 @@ export const StoredFlightRow = ({flight}: {flight: CompleteFlight}) => {
         size={40}
       />
       <View style={styles.columns}>
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis: MIN_NAME_WIDTH * fontScale}]}>
           <AppText variant="bodyStrong">{flight.name}</AppText>
           <AppText variant="caption" color="textSecondary">
             {origin}
@@ -97,5 +101,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginLeft: SPACING.xs,
   },
-  text: {flexGrow: 1, flexBasis: 120},
+  text: {flexGrow: 1},
 });
