@@ -19,6 +19,12 @@ export const rocketSlice = createSlice({
     ) => {
       Object.assign(state.isInRocketByDeviceId, action.payload);
     },
+    verdictRequested: (
+      state,
+      {payload: {deviceId}}: PayloadAction<{deviceId: string}>,
+    ) => {
+      state.isInRocketByDeviceId[deviceId] ??= true;
+    },
   },
   extraReducers: builder => {
     builder
@@ -32,4 +38,4 @@ export const rocketSlice = createSlice({
   },
 });
 
-export const {rocketDevicesChosen} = rocketSlice.actions;
+export const {rocketDevicesChosen, verdictRequested} = rocketSlice.actions;

@@ -17,6 +17,7 @@ import {
   type CheckKind,
   type CheckResult,
   type Finding,
+  reportMissingData,
 } from './finding';
 
 export interface FlightComputerFacts {
@@ -34,13 +35,6 @@ export interface FlightComputerFacts {
 }
 
 type Outcome = [result: CheckResult, reason: string];
-
-const FLIGHT_COMPUTER_CHECKS: CheckKind[] = [
-  'continuity',
-  'arming',
-  'battery',
-  'pad',
-];
 
 const getIndexes = (
   channels: ChannelStatus[],
@@ -210,7 +204,9 @@ export const checkFlightComputer = (
     const [result, reason] = describeSilence(facts);
     return [
       ...reviewFindings,
-      ...FLIGHT_COMPUTER_CHECKS.map(kind => ({kind, result, reason})),
+      {kind: 'continuity', result, reason},
+      {kind: 'arming', result, reason},
+      ...reportMissingData(name, ['battery', 'pad']),
     ];
   }
 

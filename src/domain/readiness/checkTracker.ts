@@ -7,7 +7,7 @@ import {
   isPositionFresh,
   type TrackerState,
 } from '../tracking/trackerState';
-import {checkBattery, type Finding} from './finding';
+import {checkBattery, type Finding, reportMissingData} from './finding';
 
 export interface TrackerFacts {
   name: string;
@@ -91,12 +91,7 @@ export const checkTracker = (
   const {name, tracker, batteryType} = facts;
   const link = checkLink(facts, hasGroundStation, nowMs);
   if (tracker === null || !isPacketFresh(tracker, nowMs)) {
-    const reason = `No current data from ${name}`;
-    return [
-      {kind: 'battery', result: 'unconfirmed', reason},
-      {kind: 'gps', result: 'unconfirmed', reason},
-      link,
-    ];
+    return [...reportMissingData(name, ['battery', 'gps']), link];
   }
   const padFindings: Finding[] = isAirborne(tracker.track.phase)
     ? [{kind: 'pad', result: 'fail', reason: `${name} is in the air`}]

@@ -34,6 +34,16 @@ export interface Finding {
   reason: string;
 }
 
+export const reportMissingData = (
+  deviceName: string,
+  kinds: CheckKind[],
+): Finding[] =>
+  kinds.map(kind => ({
+    kind,
+    result: 'unconfirmed',
+    reason: `No current data from ${deviceName}`,
+  }));
+
 export const checkBattery = (
   deviceName: string,
   batteryV: number,

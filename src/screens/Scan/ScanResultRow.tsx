@@ -6,7 +6,6 @@ import {
   IconAvatar,
   type IconName,
   ListRow,
-  showToast,
   StatusPill,
 } from '../../components';
 import {selectConnectedDevices} from '../../core/devices/devices.selectors';
@@ -41,7 +40,8 @@ const SignalStrength = ({rssiDbm}: {rssiDbm: number}) => (
 
 export const ScanResultRow = ({result, onOpen}: Props) => {
   const {connections} = useServices();
-  const [attempt, setAttempt] = useState<'none' | 'running' | 'failed'>('none');
+  const [isConnecting, setIsConnecting] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const connectedDevice = useAppSelector(state =>
     selectConnectedDevices(state).find(
       ({bluetoothId}) => bluetoothId === result.bluetoothId,
@@ -49,18 +49,14 @@ export const ScanResultRow = ({result, onOpen}: Props) => {
   );
 
   const connectDevice = async () => {
-    setAttempt('running');
+    setIsConnecting(true);
+    setFailureMessage(null);
     try {
       await connections.connectDevice(result);
-      setAttempt('none');
     } catch (error) {
-      setAttempt('failed');
-      showToast(
-        'danger',
-        `Could not connect to ${result.name}`,
-        getUserMessage(error, 'Move closer and try again.'),
-      );
+      setFailureMessage(getUserMessage(error, 'Move closer and try again.'));
     }
+    setIsConnecting(false);
   };
 
   const renderStatus = () => {
@@ -69,7 +65,7 @@ export const ScanResultRow = ({result, onOpen}: Props) => {
         <StatusPill plain tone="good" icon="check-circle" label="Connected" />
       );
     }
-    if (attempt === 'running') {
+    if (isConnecting) {
       return (
         <StatusPill
           plain
@@ -79,7 +75,7 @@ export const ScanResultRow = ({result, onOpen}: Props) => {
         />
       );
     }
-    if (attempt === 'failed') {
+    if (failureMessage !== null) {
       return (
         <StatusPill
           plain
@@ -128,6 +124,11 @@ export const ScanResultRow = ({result, onOpen}: Props) => {
         connectedDevice ? onOpen(connectedDevice) : void connectDevice()
       }>
       <View style={styles.status}>{renderStatus()}</View>
+      {failureMessage !== null && !connectedDevice && (
+        <AppText variant="caption" color="danger">
+          {failureMessage}
+        </AppText>
+      )}
     </ListRow>
   );
 };

@@ -1,7 +1,6 @@
 import {ChecklistRow} from '../../../components';
 import type {LaunchReadiness} from '../../../domain/readiness/evaluateLaunchReadiness';
 import type {CheckKind, CheckResult} from '../../../domain/readiness/finding';
-import {joinSentences} from '../../../domain/voice/phrases';
 import type {Tone} from '../../../theme';
 
 const CHECK_LABELS: Record<CheckKind, string> = {
@@ -27,7 +26,7 @@ export const CheckList = ({readiness}: {readiness: LaunchReadiness}) => (
         key={kind}
         {...RESULT_STYLES[result]}
         label={CHECK_LABELS[kind]}
-        detail={joinSentences(reasons)}
+        detail={reasons.map(reason => `${reason}.`).join('\n')}
       />
     ))}
     {readiness.missingKinds.map(label => (

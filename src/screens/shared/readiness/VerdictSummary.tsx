@@ -24,7 +24,7 @@ export const VerdictSummary = ({
     joinSentences(
       problems.length > 0
         ? problems.slice(0, 1)
-        : ['Every check passed', ...missingKinds],
+        : ['Ready', ...missingKinds.map(kind => `${kind} checked`)],
     );
   return (
     <Touchable
