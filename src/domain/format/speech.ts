@@ -59,7 +59,7 @@ export const spellBearing = (bearingDeg: number): string => {
 };
 
 /** "6 minutes". */
-export const spellElapsedTime = (durationMs: number): string => {
+const spellElapsedTime = (durationMs: number): string => {
   const {name, count} = getLargestTimeUnit(durationMs);
   return formatCount(count, name);
 };
