@@ -135,6 +135,35 @@ describe('flight storage', () => {
     60_000,
   );
 
+  it('finishes a deletion that a full disk and a kill left unsaved', async () => {
+    const harness = await launchTestApp();
+    const {id} = await storeRecording(harness, source);
+    harness.phone.storage.isFull = true;
+    await harness.waitForResult(
+      harness.services.flights.library.deleteFlight(id),
+    );
+    harness.killApp();
+    harness.phone.storage.isFull = false;
+    await restartApp(harness);
+    expect([
+      selectStoredFlights(harness.getState()),
+      listFlightFiles(harness),
+    ]).toEqual([[], []]);
+  });
+
+  it('does not recover a flight whose deletion a kill interrupted', async () => {
+    const harness = await launchTestApp();
+    const {id} = await storeRecording(harness, source);
+    harness.services.adapters.fileStore.deletePath = () => new Promise(noop);
+    harness.services.flights.library.deleteFlight(id).catch(noop);
+    await harness.advanceTime(1000);
+    await restartApp(harness);
+    expect([
+      selectStoredFlights(harness.getState()),
+      listFlightFiles(harness),
+    ]).toEqual([[], []]);
+  });
+
   it('pauses an unfinished download at start-up and keeps its bytes', async () => {
     const harness = await launchTestApp();
     const {id, samplesFile} = await receiveRecording(harness, source);

@@ -72,6 +72,15 @@ describe('live tracks', () => {
     expect(durationS).toBeGreaterThan(apogeeTimeMs / 1000 + 10);
   });
 
+  it('are saved once a full disk has space again', async () => {
+    const {harness} = await launchOnPad();
+    harness.phone.storage.isFull = true;
+    await flyRocket(harness);
+    harness.phone.storage.isFull = false;
+    await harness.advanceTime(15_000);
+    expect(getOnlyFlight(harness).hasLanded).toBe(true);
+  });
+
   it('stay deleted', async () => {
     const {harness} = await launchOnPad();
     await flyRocket(harness);

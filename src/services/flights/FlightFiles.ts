@@ -25,6 +25,8 @@ export const RECORDING_EXTENSION = '.recording';
 /** A recording made from a track file, which remains the original. */
 export const TRACK_COPY_EXTENSION = '.trackcopy';
 export const OVERVIEW_EXTENSION = '.overview';
+/** An empty file beside a recording whose deletion has begun. */
+export const DELETION_MARKER_EXTENSION = '.deleted';
 
 const CRC_BLOCK_BYTE_COUNT = 64 * 1024;
 
@@ -106,6 +108,17 @@ export class FlightFiles {
   async deleteFiles(samplesFile: string): Promise<void> {
     await this.fileStore.deletePath(samplesFile);
     await this.fileStore.deletePath(samplesFile + OVERVIEW_EXTENSION);
+  }
+
+  /** A failed write is ignored, so that a flight can be deleted from a full disk. */
+  writeDeletionMarker(samplesFile: string): Promise<void> {
+    return this.fileStore
+      .writeBytes(samplesFile + DELETION_MARKER_EXTENSION, new Uint8Array())
+      .catch(noop);
+  }
+
+  removeDeletionMarker(samplesFile: string): Promise<void> {
+    return this.fileStore.deletePath(samplesFile + DELETION_MARKER_EXTENSION);
   }
 
   private async openSource(path: string): Promise<ByteSource> {

@@ -125,13 +125,22 @@ export class FlightIndex {
     }
   }
 
-  /** Deletes the files also when the storage is too full to save, which frees the space to do so. */
-  async removeFlight({id, samplesFile}: Flight): Promise<void> {
-    this.context.store.dispatch(flightRemoved(id));
+  /**
+   * Deletes the files also when the storage is too full to save, which frees
+   * the space to do so. The marker lets the next start-up finish after a kill.
+   */
+  async removeFlight(samplesFile: string): Promise<void> {
+    await this.files.writeDeletionMarker(samplesFile);
+    const flight = this.flights.find(
+      other => other.samplesFile === samplesFile,
+    );
+    if (flight) {
+      this.context.store.dispatch(flightRemoved(flight.id));
+    }
     const isSaved = await this.trySaveState();
     await this.files.deleteFiles(samplesFile);
-    if (!isSaved) {
-      await this.trySaveState();
+    if (isSaved || (await this.trySaveState())) {
+      await this.files.removeDeletionMarker(samplesFile);
     }
   }
 

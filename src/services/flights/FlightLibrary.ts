@@ -147,7 +147,7 @@ export class FlightLibrary {
         if (deleted.source.type === 'liveTrack') {
           await this.tracking.deleteTrack(deleted.source.trackId);
         }
-        await this.index.removeFlight(deleted);
+        await this.index.removeFlight(deleted.samplesFile);
       }
     });
   }

@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import {
   selectFlownTracks,
   selectTrackerName,
@@ -7,6 +6,7 @@ import {trackIndexed} from '../../core/tracking/trackers.slice';
 import {createRecordingFromTrack} from '../../domain/flights/createRecordingFromTrack';
 import {isCompleteFlight} from '../../domain/flights/flight';
 import type {TrackSummary} from '../../domain/tracking/track';
+import {StorageFullError} from '../../platform/FileStore';
 import type {Unsubscribe} from '../../utils/Emitter';
 import type {ServiceContext, Startable} from '../ServiceContext';
 import type {TrackingServices} from '../tracking/createTrackingServices';
@@ -14,12 +14,15 @@ import {createSamplesPath, TRACK_COPY_EXTENSION} from './FlightFiles';
 import type {FlightIndex} from './FlightIndex';
 import {writeFlight} from './storeUniqueFlight';
 
+const RETRY_DELAY_MS = 10_000;
+
 const isFinalTrack = ({isOpen, phase}: TrackSummary): boolean =>
   !isOpen || phase === 'landed';
 
 /** Keeps one flight for each live track that has a liftoff. */
 export class LiveTrackSaver implements Startable {
   private stopListening: Unsubscribe | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly context: ServiceContext,
@@ -37,6 +40,8 @@ export class LiveTrackSaver implements Startable {
 
   stop(): void {
     this.stopListening?.();
+    this.stopListening = null;
+    clearTimeout(this.retryTimer);
   }
 
   private findFlight(trackId: string) {
@@ -59,7 +64,18 @@ export class LiveTrackSaver implements Startable {
   /** A failed save loses nothing: the track file stays, and the next call tries again. */
   private saveTracks(): void {
     for (const {trackId} of this.findUnsavedTracks()) {
-      this.index.runExclusively(() => this.saveTrack(trackId)).catch(noop);
+      void this.index.runExclusively(() =>
+        this.saveTrack(trackId).catch((error: unknown) =>
+          this.retryWhenStorageFull(error),
+        ),
+      );
+    }
+  }
+
+  private retryWhenStorageFull(error: unknown): void {
+    if (error instanceof StorageFullError && this.stopListening !== null) {
+      clearTimeout(this.retryTimer);
+      this.retryTimer = setTimeout(() => this.saveTracks(), RETRY_DELAY_MS);
     }
   }
 

@@ -9,7 +9,11 @@ import {FlightLibrary} from './FlightLibrary';
 import {FlightReader} from './FlightReader';
 import {LiveTrackSaver} from './LiveTrackSaver';
 import {IMPORTS_DIRECTORY} from './readPickedFile';
-import {deleteOrphanedFiles, recoverRecordings} from './recoverFlightFiles';
+import {
+  deleteOrphanedFiles,
+  finishDeletions,
+  recoverRecordings,
+} from './recoverFlightFiles';
 
 export interface FlightServices extends Startable {
   library: FlightLibrary;
@@ -30,6 +34,7 @@ export const createFlightServices = (
   let isStopped = false;
 
   const cleanUpStorage = async (): Promise<void> => {
+    await finishDeletions(index, fileStore);
     const paths = await deleteOrphanedFiles(index, fileStore);
     // Analyzing many recordings takes long, and must not delay Bluetooth.
     index.runExclusively(() => recoverRecordings(index, paths)).catch(noop);

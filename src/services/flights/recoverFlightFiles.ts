@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 import type {FileStore} from '../../platform/FileStore';
 import {
+  DELETION_MARKER_EXTENSION,
   FLIGHTS_DIRECTORY,
   OVERVIEW_EXTENSION,
   RECORDING_EXTENSION,
@@ -17,6 +18,20 @@ const isIncompleteRecording = (index: FlightIndex, path: string) =>
     (error: unknown) => error instanceof RangeError,
   );
 
+/** Finishes the deletions that an app kill interrupted. */
+export const finishDeletions = async (
+  index: FlightIndex,
+  fileStore: FileStore,
+): Promise<void> => {
+  for (const name of await fileStore.listDirectory(FLIGHTS_DIRECTORY)) {
+    if (name.endsWith(DELETION_MARKER_EXTENSION)) {
+      await index.removeFlight(
+        `${FLIGHTS_DIRECTORY}/${name.slice(0, -DELETION_MARKER_EXTENSION.length)}`,
+      );
+    }
+  }
+};
+
 /** Deletes the files that no flight refers to, except complete recordings, whose paths it returns. */
 export const deleteOrphanedFiles = async (
   index: FlightIndex,
@@ -31,7 +46,8 @@ export const deleteOrphanedFiles = async (
   const recordingPaths: string[] = [];
   for (const name of await fileStore.listDirectory(FLIGHTS_DIRECTORY)) {
     const path = `${FLIGHTS_DIRECTORY}/${name}`;
-    if (knownPaths.has(path)) {
+    // A marker that is still there belongs to a deletion that could not be saved.
+    if (knownPaths.has(path) || path.endsWith(DELETION_MARKER_EXTENSION)) {
       continue;
     }
     if (
