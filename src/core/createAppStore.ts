@@ -86,6 +86,7 @@ export const createAppStore = ({
     },
     closeStore: () => {
       persistor.pause();
+      storage.close();
       listeners.clearListeners();
       notifications.cancel();
     },

@@ -2,6 +2,8 @@ import noop from 'lodash/noop';
 import type {KeyValueStore} from '../../platform/PlatformAdapters';
 import {Emitter} from '../../utils/Emitter';
 
+const WRITE_RETRY_DELAY_MS = 5000;
+
 /**
  * The storage behind redux-persist. On its own, redux-persist overwrites a
  * value that it could not read and forgets a write that failed. This class
@@ -14,6 +16,8 @@ export class GuardedStorage {
   private readonly unsavedValues = new Map<string, string>();
   private readonly pendingBackupKeys = new Map<string, string>();
   private lastWrite: Promise<void> = Promise.resolve();
+  private retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  private isClosed = false;
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -41,21 +45,36 @@ export class GuardedStorage {
     this.pendingBackupKeys.set(key, backupKey);
   }
 
-  /** Rejects when a value could not be written. The value is written again on the next call. */
+  /** Rejects when a value could not be written. It is written again on the next call, or after a delay. */
   writeUnsavedValues(): Promise<void> {
     this.lastWrite = this.lastWrite.catch(noop).then(async () => {
+      clearTimeout(this.retryTimeout);
       try {
         for (const key of [...this.unsavedValues.keys()]) {
           await this.writeBackup(key);
           await this.writeLatestValue(key);
         }
       } catch (error) {
+        this.scheduleRetry();
         this.writeResults.emit({isSaved: false});
         throw error;
       }
       this.writeResults.emit({isSaved: true});
     });
     return this.lastWrite;
+  }
+
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.retryTimeout);
+  }
+
+  private scheduleRetry(): void {
+    if (!this.isClosed) {
+      this.retryTimeout = setTimeout(() => {
+        this.writeUnsavedValues().catch(noop);
+      }, WRITE_RETRY_DELAY_MS);
+    }
   }
 
   private async writeBackup(key: string): Promise<void> {

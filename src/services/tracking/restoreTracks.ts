@@ -39,7 +39,7 @@ export const restoreTracks = async (
 ): Promise<OpenTrack[]> => {
   const fileNames = await fileStore
     .listDirectory(TRACKS_DIRECTORY)
-    .catch(() => []);
+    .catch(() => null);
   const openTracksBySerial = new Map<number, OpenTrack>();
 
   const shouldStayOpen = ({lastPacket}: TrackState): boolean => {
@@ -74,9 +74,10 @@ export const restoreTracks = async (
     });
   };
 
-  const checkpointIds = listTrackIds(fileNames, CHECKPOINT_EXTENSION);
+  const checkpointIds = listTrackIds(fileNames ?? [], CHECKPOINT_EXTENSION);
+  const fileTrackIds = listTrackIds(fileNames ?? [], TRACK_EXTENSION);
   const trackIds = union(
-    listTrackIds(fileNames, TRACK_EXTENSION),
+    fileTrackIds,
     index.getSummaries().map(({trackId}) => trackId),
   );
   for (const trackId of sortBy(trackIds, id => -getCreationTime(id))) {
@@ -86,6 +87,9 @@ export const restoreTracks = async (
       await restoreTrack(trackId).catch(noop);
     } else if (summary.isDeleted || summary.flight === null) {
       await archive.cleanUpTrack(trackId);
+    } else if (fileNames !== null && !fileTrackIds.includes(trackId)) {
+      // The track was deleted while the storage was too full to save the index.
+      index.removeSummary(trackId);
     }
   }
   for (const trackId of checkpointIds) {
