@@ -5,6 +5,8 @@ export class AppProcess {
   readonly killed = new Emitter<void>();
   storageOperationCount = 0;
   isAlive = true;
+  /** Virtual time that each storage operation takes, during which other events can occur. */
+  storageLatencyMs = 0;
 
   private fatalOperationNumber = Infinity;
 
@@ -26,7 +28,9 @@ export class AppProcess {
     runPartially?: () => void,
   ): Promise<Result> {
     // A native call never completes within the caller's stack frame.
-    await Promise.resolve();
+    await (this.storageLatencyMs === 0
+      ? Promise.resolve()
+      : new Promise(resolve => setTimeout(resolve, this.storageLatencyMs)));
     this.storageOperationCount += 1;
     if (
       this.isAlive &&

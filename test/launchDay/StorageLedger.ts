@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import type {AppProcess} from '../../dev/fakes/AppProcess';
+import type {AppHarness} from '../../dev/harness/AppHarness';
+import {selectStoredFlights} from '../../src/core/flights/flights.selectors';
+import {
+  selectFlownTracks,
+  selectHasUnsavedPackets,
+  selectIsRecovered,
+  selectTracker,
+} from '../../src/core/tracking/tracking.selectors';
+import {isAirborne} from '../../src/domain/flightPhase';
+import {
+  type CompleteFlight,
+  isCompleteFlight,
+} from '../../src/domain/flights/flight';
+import type {Track} from '../../src/domain/tracking/track';
+
+/** Longer than the write of one packet takes. */
+const SAMPLING_INTERVAL_MS = 500;
+
+/** Records what the app has presented as stored, and checks later that it is still there. */
+export class StorageLedger {
+  private readonly flightsByFingerprint = new Map<number, CompleteFlight>();
+  private readonly deletedFingerprints = new Set<number>();
+  private readonly airborneFixTimesMs = new Set<number>();
+  private lastFixTimeMs = 0;
+  private isLastFixReleased = false;
+  private previousSample: {process: AppProcess; track?: Track} | null = null;
+  private readonly interval = setInterval(() => {
+    if (this.harness.isAppRunning) {
+      this.recordFlights();
+      this.recordFix();
+    }
+  }, SAMPLING_INTERVAL_MS);
+
+  constructor(
+    private readonly harness: AppHarness,
+    private readonly trackerSerial: number,
+  ) {}
+
+  stop(): void {
+    clearInterval(this.interval);
+  }
+
+  /** A live track's flight is left out, because its fixes are recorded one by one. */
+  recordFlights(): void {
+    for (const flight of this.getCompleteFlights()) {
+      if (flight.source.type !== 'liveTrack') {
+        this.flightsByFingerprint.set(flight.fingerprint, flight);
+      }
+    }
+  }
+
+  /** Deleting a tracker's flight also deletes its live track. */
+  releaseFlight({fingerprint, kind}: CompleteFlight): void {
+    this.deletedFingerprints.add(fingerprint);
+    if (kind === 'tracker') {
+      this.airborneFixTimesMs.clear();
+    }
+  }
+
+  /** Marking a tracker as recovered closes its track. */
+  releaseLastFix(): void {
+    this.isLastFixReleased = true;
+  }
+
+  /** Holds from the moment at which the app is ready, before any packet arrives. */
+  assertLastFixRestored(): void {
+    const state = this.harness.getState();
+    const restoredTimeMs = this.getTrack()?.lastFix?.timeMs ?? 0;
+    assert.ok(
+      this.isLastFixReleased ||
+        selectIsRecovered(state, this.trackerSerial) ||
+        restoredTimeMs >= this.lastFixTimeMs,
+      `Last fix lost: restored time ${restoredTimeMs}, stored time ${this.lastFixTimeMs}`,
+    );
+  }
+
+  assertFlightsKept(): void {
+    const fingerprints = this.getCompleteFlights().map(
+      ({fingerprint}) => fingerprint,
+    );
+    for (const [fingerprint, {name}] of this.flightsByFingerprint) {
+      assert.ok(
+        fingerprints.includes(fingerprint) ||
+          this.deletedFingerprints.has(fingerprint),
+        `Flight lost: ${name}`,
+      );
+    }
+  }
+
+  async assertFixesKept(): Promise<void> {
+    const lostTimesMs = new Set(this.airborneFixTimesMs);
+    for (const {trackId} of selectFlownTracks(this.harness.getState())) {
+      const {points} = await this.harness.waitForResult(
+        this.harness.services.tracking.readTrack(trackId),
+      );
+      points.forEach(({timeMs}) => lostTimesMs.delete(timeMs));
+    }
+    assert.ok(
+      lostTimesMs.size === 0,
+      `Fixes lost: ${[...lostTimesMs].join(', ')}`,
+    );
+  }
+
+  private getCompleteFlights(): CompleteFlight[] {
+    return selectStoredFlights(this.harness.getState()).filter(
+      isCompleteFlight,
+    );
+  }
+
+  private getTrack(): Track | undefined {
+    return selectTracker(this.harness.getState(), this.trackerSerial)?.track;
+  }
+
+  /** A fix counts as stored when the app shows no write failure one interval after showing it. */
+  private recordFix(): void {
+    const {process} = this.harness;
+    const track = this.previousSample?.track;
+    if (
+      track?.lastFix &&
+      this.previousSample?.process === process &&
+      !selectHasUnsavedPackets(this.harness.getState())
+    ) {
+      const {timeMs} = track.lastFix;
+      if (timeMs > this.lastFixTimeMs && isAirborne(track.phase)) {
+        this.airborneFixTimesMs.add(timeMs);
+      }
+      this.lastFixTimeMs = Math.max(timeMs, this.lastFixTimeMs);
+    }
+    this.previousSample = {process, track: this.getTrack()};
+  }
+}
