@@ -10,6 +10,8 @@ export const flows: EndToEndFlow[] = [
       await app.press('Scan');
       await app.waitForText('Field base');
       await app.press(/Field base/);
+      await app.waitForText('Connected');
+      await app.press(/Field base/);
       await app.waitForText('Radio link');
       await app.advanceTime(8000);
 

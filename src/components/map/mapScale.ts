@@ -56,7 +56,7 @@ export const getRoundLength = (
     ? getRoundMetricLength(minLengthM)
     : getRoundImperialLength(minLengthM);
 
-export interface RangeRing {
+interface RangeRing {
   label: string;
   /** The part of the ring that can be in view. */
   arc: GeoPoint[];

@@ -2,7 +2,7 @@ import type {ScreenPoint, Size} from './mapProjection';
 
 export type Rectangle = ScreenPoint & Size;
 
-export interface LabelRequest {
+interface LabelRequest {
   /** Possible frames, best first. */
   candidates: Rectangle[];
 }

@@ -64,7 +64,7 @@ export const selectSightLine = (
   return origin && target && getSightLine(origin, target);
 };
 
-export type LocationStatus =
+type LocationStatus =
   'located' | 'notAsked' | 'denied' | 'unavailable' | 'searching';
 
 export const selectLocationStatus = (state: RootState): LocationStatus => {

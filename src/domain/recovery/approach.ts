@@ -8,7 +8,7 @@ const MAX_USABLE_ERROR_M = 60;
 const NEAR_EXIT_FACTOR = 1.3;
 const APPROACH_DISTANCE_M = 100;
 
-export const SIGNAL_WINDOW_MS = 20_000;
+const SIGNAL_WINDOW_MS = 20_000;
 const RECENT_SIGNAL_MS = 6000;
 const MIN_SIGNAL_SAMPLE_COUNT = 2;
 const MIN_SIGNAL_CHANGE_DB = 2;
@@ -34,13 +34,13 @@ export const isApproaching = (
   searchRadiusM = 0,
 ): boolean => sightLine.distanceM <= APPROACH_DISTANCE_M + searchRadiusM;
 
-export interface SignalSample {
+interface SignalSample {
   /** Monotonic time. */
   receivedAtMs: number;
   rssiDbm: number;
 }
 
-export type SignalTrend = 'stronger' | 'steady' | 'weaker';
+type SignalTrend = 'stronger' | 'steady' | 'weaker';
 
 /** Compares the last few seconds with the rest of the window; null with too few samples. */
 export const getSignalTrend = (

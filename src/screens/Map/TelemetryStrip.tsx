@@ -55,7 +55,6 @@ export const TelemetryStrip = ({
 
   return (
     <>
-      <MonitoringBanner />
       {children}
       {view && <TrackerSourcePills tracker={view.tracker} />}
       {fix || sightLine ? (
@@ -90,6 +89,7 @@ export const TelemetryStrip = ({
           )}
         </TileRow>
       ) : null}
+      <MonitoringBanner />
       {!fix && !enteredTarget && (
         <AppText color="textSecondary" align="center">
           No tracker position yet. It appears once your tracker has a GPS fix

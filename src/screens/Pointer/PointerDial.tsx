@@ -16,7 +16,7 @@ import {CompassRose, DIAL_VIEW_BOX} from './CompassRose';
 import {useAnimatedAngle} from './useAnimatedAngle';
 
 /** `arrow` points at the target, `rose` marks its bearing on the rim, `near` has no direction. */
-export type DialMode = 'arrow' | 'rose' | 'near';
+type DialMode = 'arrow' | 'rose' | 'near';
 
 interface PointerDialProps {
   size: number;

@@ -96,6 +96,7 @@ export const PointerGuidance = ({
     heading.isCompassUnavailable ||
     isPositionTooCoarse(sightLine) ||
     sightLine.originKind !== 'phone' ||
+    view?.tracker.source === 'monitored' ||
     view?.readout.isLostInAir === true;
   const link = view?.tracker.link;
   const isClosingIn =
