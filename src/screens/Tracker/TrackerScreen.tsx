@@ -1,7 +1,10 @@
 import noop from 'lodash/noop';
 import {shallowEqual} from 'react-redux';
 import {Banner, ButtonRow, PillButton, ScreenLayout} from '../../components';
-import {selectMonitoring} from '../../core/radio/radio.selectors';
+import {
+  selectClockSync,
+  selectMonitoring,
+} from '../../core/radio/radio.selectors';
 import {selectHasUnsavedPackets} from '../../core/tracking/tracking.selectors';
 import {useDisplayedTracker} from '../../hooks/recovery/useDisplayedTracker';
 import {usePhonePositionWatch} from '../../hooks/recovery/usePhonePositionWatch';
@@ -39,6 +42,11 @@ export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
   const view = useDisplayedTracker(trackerSerial);
   const hasUnsavedPackets = useAppSelector(selectHasUnsavedPackets);
   const isMonitoring = useAppSelector(selectMonitoring) !== null;
+  const clockStatus = useAppSelector(
+    state => selectClockSync(state, deviceId)?.status,
+  );
+  const hasClockWarning =
+    clockStatus === 'untrusted' || clockStatus === 'failed';
   const isStationPage = trackerSerial === undefined;
   const readiness = useTrackerReadiness(deviceId, view);
   const handleTap = useGoForLaunchTap(deviceId);
@@ -76,6 +84,7 @@ export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
             groundStationId={groundStationId}
             view={view}
           />
+          {hasClockWarning && <ClockSyncNotice deviceId={deviceId} />}
           {hasUnsavedPackets && (
             <Banner
               tone="danger"
@@ -97,7 +106,7 @@ export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
         batteryV={isStationPage ? null : view?.tracker.lastPacket.batteryV}
       />
 
-      <ClockSyncNotice deviceId={deviceId} />
+      {!hasClockWarning && <ClockSyncNotice deviceId={deviceId} />}
       <TrackerLinks
         device={isMonitoring ? null : device}
         groundStationId={groundStationId}
