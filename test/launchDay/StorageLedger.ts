@@ -25,7 +25,8 @@ export class StorageLedger {
   private readonly airborneFixTimesMs = new Set<number>();
   private lastFixTimeMs = 0;
   private isLastFixReleased = false;
-  private previousSample: {process: AppProcess; track?: Track} | null = null;
+  private sampledProcess: AppProcess | null = null;
+  private unconfirmedTracks: Track[] = [];
   private readonly interval = setInterval(() => {
     if (this.harness.isAppRunning) {
       this.recordFlights();
@@ -113,21 +114,27 @@ export class StorageLedger {
     return selectTracker(this.harness.getState(), this.trackerSerial)?.track;
   }
 
-  /** A fix counts as stored when the app shows no write failure one interval after showing it. */
+  /** A fix counts as stored once the process that showed it later shows no write failure. */
   private recordFix(): void {
-    const {process} = this.harness;
-    const track = this.previousSample?.track;
-    if (
-      track?.lastFix &&
-      this.previousSample?.process === process &&
-      !selectHasUnsavedPackets(this.harness.getState())
-    ) {
-      const {timeMs} = track.lastFix;
-      if (timeMs > this.lastFixTimeMs && isAirborne(track.phase)) {
-        this.airborneFixTimesMs.add(timeMs);
-      }
-      this.lastFixTimeMs = Math.max(timeMs, this.lastFixTimeMs);
+    if (this.sampledProcess !== this.harness.process) {
+      this.sampledProcess = this.harness.process;
+      this.unconfirmedTracks = [];
     }
-    this.previousSample = {process, track: this.getTrack()};
+    if (!selectHasUnsavedPackets(this.harness.getState())) {
+      this.unconfirmedTracks.splice(0).forEach(track => this.confirmFix(track));
+    }
+    const track = this.getTrack();
+    if (track) {
+      this.unconfirmedTracks.push(track);
+    }
+  }
+
+  private confirmFix({lastFix, phase}: Track): void {
+    if (lastFix && lastFix.timeMs > this.lastFixTimeMs) {
+      this.lastFixTimeMs = lastFix.timeMs;
+      if (isAirborne(phase)) {
+        this.airborneFixTimesMs.add(lastFix.timeMs);
+      }
+    }
   }
 }
