@@ -16,7 +16,7 @@ export const createTestHarness = (
 ): AppHarness => {
   jest.useFakeTimers({
     now: VIRTUAL_START_TIME_MS,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    doNotFake: ['hrtime', 'nextTick', 'queueMicrotask', 'setImmediate'],
   });
   const harness = new AppHarness(advanceTime, simulationOptions);
   harnesses.push(harness);
