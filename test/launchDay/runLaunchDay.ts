@@ -59,7 +59,7 @@ export const runLaunchDay = async (
   harness: AppHarness,
   plan: FaultPlan,
   countTimers: () => number,
-): Promise<void> => {
+): Promise<LaunchDay> => {
   const day = new LaunchDay(harness, plan);
   const {driver, injector, ledger} = day;
   await day.launchApp();
@@ -98,4 +98,5 @@ export const runLaunchDay = async (
   await harness.advanceTime(STOP_DURATION_MS);
   assertNoSubscriptions(harness);
   assert.ok(countTimers() === 0, `Leaked timers: ${countTimers()}`);
+  return day;
 };

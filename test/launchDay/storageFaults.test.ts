@@ -77,21 +77,29 @@ describe('a deletion on a full storage, followed by a kill', () => {
     expect(listFlightFiles(harness)).toEqual([]);
   });
 
-  it('leaves no track listed without its file', async () => {
-    const harness = await launchTestApp();
-    const {tracker} = await setUpLanded(harness);
-    tracker.stopPackets();
-    await harness.waitForResult(
-      harness.services.tracking.markAsRecovered(tracker.serial),
-    );
-    await harness.advanceTime(1000);
-    harness.phone.storage.isFull = true;
+  it.each([
+    ['closed', false],
+    ['open', true],
+  ])(
+    'leaves no track listed without its file, when it was last saved as %s',
+    async (_, isFullAtRecovery) => {
+      const harness = await launchTestApp();
+      const {tracker} = await setUpLanded(harness);
+      tracker.stopPackets();
+      await harness.advanceTime(1000);
+      harness.phone.storage.isFull = isFullAtRecovery;
+      await harness.waitForResult(
+        harness.services.tracking.markAsRecovered(tracker.serial),
+      );
+      await harness.advanceTime(1000);
+      harness.phone.storage.isFull = true;
 
-    await deleteFlight(harness, getOnlyFlight(harness).id);
-    await restartWithFreeStorage(harness);
+      await deleteFlight(harness, getOnlyFlight(harness).id);
+      await restartWithFreeStorage(harness);
 
-    expect(selectFlownTracks(harness.getState())).toEqual([]);
-  });
+      expect(selectFlownTracks(harness.getState())).toEqual([]);
+    },
+  );
 });
 
 it.each(range(5))(

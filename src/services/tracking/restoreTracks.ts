@@ -58,9 +58,9 @@ export const restoreTracks = async (
   const restoreTrack = async (trackId: string): Promise<void> => {
     const loaded = await loadTrackState(fileStore, trackId);
     if (!loaded?.track.lastPacket) {
-      // The app was killed before the first record was whole.
+      // The first record was never written whole, or the track was deleted on a full storage.
       await fileStore.deletePath(getTrackPath(trackId));
-      return archive.closeTrack(trackId);
+      return index.removeSummary(trackId);
     }
     const {track} = loaded;
     index.indexTrack(trackId, track);
