@@ -1,6 +1,7 @@
 import {type FlightPhase, isAirborne} from '../flightPhase';
 import {STANDARD_GRAVITY_MPS2} from '../flights/samples';
 import {
+  classifyMotion,
   getLevelDurationMs,
   isSustainedClimb,
   isSustainedDescent,
@@ -16,6 +17,10 @@ const LANDED_HIGH_AFTER_MS = 30_000;
 const MAX_FIELD_HEIGHT_M = 100;
 /** Longer than the climb to 100 km. */
 const MAX_ASCENT_MS = 180_000;
+/** Longer than a motor burns. */
+const MAX_BOOST_MS = 15_000;
+/** Shorter than any preparation of a rocket for its next flight. */
+const MIN_RELAUNCH_MS = 60_000;
 /** More than the noise of GPS altitude. */
 const MIN_APOGEE_DROP_M = 10;
 
@@ -27,22 +32,56 @@ export interface FlightProgress {
   flight: TrackFlight;
 }
 
-/**
- * Whether `motion` shows a liftoff. `restingFix` is the last position at rest.
- * A descent shows one when the whole climb was missed.
- */
-export const isLiftoff = (
-  phase: FlightPhase,
-  flight: TrackFlight | null,
-  motion: Motion,
+/** What the liftoff rule reads from a track. */
+interface LiftoffContext {
+  phase: FlightPhase;
+  flight: TrackFlight | null;
+  /** The last position at rest. */
+  restingFix: TrackFix | null;
+  /** The latest fixes of the descent phase. */
+  driftFixes: TrackFix[];
+}
+
+const isAfterAscent = (flight: TrackFlight, {timeMs}: TrackFix): boolean =>
+  timeMs - flight.liftoffTimeMs > MAX_ASCENT_MS;
+
+/** Under thrust, a receiver can report a fall from the pad until it loses lock. */
+const canBeBoostError = (
+  {firstFix, lastFix}: Motion,
   restingFix: TrackFix | null,
+): boolean =>
+  restingFix !== null &&
+  !isWellAbove(firstFix, restingFix) &&
+  lastFix.timeMs - firstFix.timeMs < MAX_BOOST_MS;
+
+/** After a hard touchdown, a receiver can report a climb of hundreds of meters. */
+const canBeTouchdownError = (
+  {firstFix}: Motion,
+  driftFixes: TrackFix[],
+): boolean =>
+  driftFixes.some(
+    fix =>
+      classifyMotion(fix) === 'descending' &&
+      firstFix.timeMs - fix.timeMs < MIN_RELAUNCH_MS,
+  );
+
+/** Whether `motion` shows a liftoff. A descent shows one when the whole climb was missed. */
+export const isLiftoff = (
+  {phase, flight, restingFix, driftFixes}: LiftoffContext,
+  motion: Motion,
 ): boolean => {
   if (flight === null) {
-    return isSustainedClimb(motion) || isSustainedDescent(motion);
+    return (
+      isSustainedClimb(motion) ||
+      (isSustainedDescent(motion) && !canBeBoostError(motion, restingFix))
+    );
   }
   if (isAirborne(phase)) {
-    const sinceLiftoffMs = motion.firstFix.timeMs - flight.liftoffTimeMs;
-    return isSustainedClimb(motion) && sinceLiftoffMs > MAX_ASCENT_MS;
+    return (
+      isSustainedClimb(motion) &&
+      isAfterAscent(flight, motion.firstFix) &&
+      !canBeTouchdownError(motion, driftFixes)
+    );
   }
   return (
     isSustainedClimb(motion) ||
@@ -52,10 +91,15 @@ export const isLiftoff = (
   );
 };
 
-/** The pad can have been heard long before liftoff. A climb takes no longer than a fall from the same height. */
+/**
+ * The pad can have been heard long before liftoff. A climb takes no longer
+ * than a fall from the same height; a fix below the pad is an error of the boost.
+ */
 const estimateLiftoffTimeMs = (pad: TrackFix, firstFix: TrackFix): number => {
   const heightM = Math.max(firstFix.altitudeM - pad.altitudeM, 0);
-  const climbMs = 1000 * Math.sqrt((2 * heightM) / STANDARD_GRAVITY_MPS2);
+  const climbMs = isWellAbove(pad, firstFix)
+    ? MAX_BOOST_MS
+    : 1000 * Math.sqrt((2 * heightM) / STANDARD_GRAVITY_MPS2);
   return Math.max(pad.timeMs, Math.round(firstFix.timeMs - climbMs));
 };
 
@@ -110,7 +154,9 @@ const getNextPhase = (
     return 'landed';
   }
   if (motion.kind === 'climbing') {
-    return isSustainedClimb(motion) ? 'ascent' : phase;
+    return isSustainedClimb(motion) && !isAfterAscent(flight, motion.firstFix)
+      ? 'ascent'
+      : phase;
   }
   const dropM = flight.apogee.altitudeM - motion.lastFix.altitudeM;
   return dropM >= MIN_APOGEE_DROP_M ? 'descent' : phase;
@@ -133,7 +179,7 @@ export const advanceFlight = (
   const {lastFix} = motion;
   const isNewApogee =
     lastFix.altitudeM > flight.apogee.altitudeM &&
-    lastFix.timeMs - flight.liftoffTimeMs <= MAX_ASCENT_MS;
+    !isAfterAscent(flight, lastFix);
   const apogee = isNewApogee ? lastFix : flight.apogee;
   return {phase, flight: {...flight, apogee, landing: null}};
 };

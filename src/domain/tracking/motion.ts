@@ -35,6 +35,9 @@ export const classifyMotion = ({
     : 'other';
 };
 
+export const isWellAbove = (fix: TrackFix, lowerFix: TrackFix): boolean =>
+  fix.altitudeM - lowerFix.altitudeM >= MIN_ALTITUDE_CHANGE_M;
+
 export const updateMotion = (motion: Motion | null, fix: TrackFix): Motion => {
   // A position that freezes in boost can report zero speed. It is not a rest.
   const isFrozenClimb =
@@ -43,14 +46,12 @@ export const updateMotion = (motion: Motion | null, fix: TrackFix): Motion => {
   const isContinued =
     motion?.kind === kind &&
     fix.timeMs > motion.lastFix.timeMs &&
+    (kind !== 'descending' || !isWellAbove(fix, motion.lastFix)) &&
     (kind !== 'level' ||
       Math.abs(fix.altitudeM - motion.firstFix.altitudeM) <=
         MAX_LEVEL_ALTITUDE_CHANGE_M);
   return {kind, firstFix: isContinued ? motion.firstFix : fix, lastFix: fix};
 };
-
-export const isWellAbove = (fix: TrackFix, lowerFix: TrackFix): boolean =>
-  fix.altitudeM - lowerFix.altitudeM >= MIN_ALTITUDE_CHANGE_M;
 
 /** The reported speed and the altitude must agree, so that neither alone makes a flight. */
 export const isSustainedClimb = ({kind, firstFix, lastFix}: Motion): boolean =>

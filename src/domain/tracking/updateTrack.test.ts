@@ -116,7 +116,7 @@ describe('height', () => {
 
   it('does not take the apogee as the pad when first heard there', () => {
     expect(
-      new PacketSeries().move(1).move(10, -10).buildTrack().flight?.pad,
+      new PacketSeries().move(1).move(20, -10).buildTrack().flight?.pad,
     ).toBeNull();
   });
 });

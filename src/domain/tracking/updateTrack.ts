@@ -150,7 +150,7 @@ const applyFlightRules = (
   let track = {...previous, motion, restingFix, highestFix};
   track.launchPackets = updateLaunchPackets(track, motion, received);
 
-  if (isLiftoff(track.phase, track.flight, motion, restingFix)) {
+  if (isLiftoff(track, motion)) {
     if (track.flight) {
       return track.launchPackets;
     }
