@@ -75,3 +75,16 @@ export const listFlightFiles = (harness: AppHarness): string[] =>
     .listFilePaths()
     .filter(path => /^(documents\/flights|cache)\//.test(path))
     .sort();
+
+/** Changes the cells of each data row of a comma-separated log. */
+export const mapRows = (
+  log: string,
+  change: (cells: string[], rowIndex: number) => string[],
+): string => {
+  const [header = '', ...rows] = log.trimEnd().split('\n');
+  return [
+    header,
+    ...rows.map((row, index) => change(row.split(','), index).join(',')),
+    '',
+  ].join('\n');
+};

@@ -8,7 +8,12 @@ import {
 import {generateIdealFlight} from '../../dev/sampleLogs/generateIdealFlight';
 import {analyzeFlight} from '../../src/domain/flights/analyzeFlight';
 import {UserFacingError} from '../../src/utils/errors';
-import {generateRecording, readLog, readRecording} from './flightSupport';
+import {
+  generateRecording,
+  mapRows,
+  readLog,
+  readRecording,
+} from './flightSupport';
 
 const {recording: source, truth} = generateIdealFlight({sampleRateHz: 10});
 const lowRateLog = formatBlueRavenLowRate(source);
@@ -17,18 +22,6 @@ const highRateSource = generateRecording({
   sampleRateHz: 500,
   sampleCount: 2500,
 });
-
-const mapRows = (
-  log: string,
-  change: (cells: string[], rowIndex: number) => string[],
-): string => {
-  const [header = '', ...rows] = log.trimEnd().split('\n');
-  return [
-    header,
-    ...rows.map((row, index) => change(row.split(','), index).join(',')),
-    '',
-  ].join('\n');
-};
 
 /** From `repeatIndex` on, the readings start again at `restartIndex` while the clock columns run on. */
 const repeatReadings = (

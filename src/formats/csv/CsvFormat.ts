@@ -10,5 +10,7 @@ export interface CsvRowReader<Result> {
 /** A table layout, recognized by the column names in its header. */
 export interface CsvFormat<Result> {
   requiredColumns: string[];
+  /** Returns the true column names, for a writer whose header does not match its rows. */
+  correctHeader?(cells: string[]): string[];
   createReader(header: CsvHeader): CsvRowReader<Result>;
 }

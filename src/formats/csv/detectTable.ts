@@ -42,7 +42,13 @@ export const detectTable = <Result>(
             .slice(headerRowIndex + 1)
             .slice(0, SAMPLE_ROW_COUNT);
           const numberStyle = detectNumberStyle(sampleRows.flat());
-          return {format, header, headerRowIndex, delimiter, numberStyle};
+          return {
+            format,
+            header: new CsvHeader(format.correctHeader?.(cells) ?? cells),
+            headerRowIndex,
+            delimiter,
+            numberStyle,
+          };
         }
         const matchRatio =
           1 - missingColumns.length / format.requiredColumns.length;

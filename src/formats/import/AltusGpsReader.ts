@@ -1,14 +1,21 @@
 import compact from 'lodash/compact';
 import minBy from 'lodash/minBy';
+import {createAltitudeProfile} from '../../domain/flights/altitudeProfile';
+import {findApogee} from '../../domain/flights/findApogee';
+import {findLandingTimeMs} from '../../domain/flights/findLandingTime';
 import type {RecordedFix} from '../../domain/flights/recording';
+import type {SampleColumns} from '../../domain/flights/samples';
 import type {CsvColumn, CsvHeader} from '../csv/CsvHeader';
 import type {CsvRow} from '../csv/CsvRow';
 import {isStorablePosition} from '../recording/recordingCodec';
 import type {TrackerLogRow} from '../tracks/trackerLog';
+import {readAltusNumber} from './altusColumns';
 
 const MIN_SATELLITE_COUNT = 4;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2150;
+/** More than the noise of GPS altitude on the ground. */
+const MAX_GROUND_CLIMB_M = 50;
 const DATE_COLUMNS = ['year', 'month', 'day', 'hour', 'minute', 'second'];
 
 /** The barometer's column has the same name, and data tools rename the second one. */
@@ -59,7 +66,7 @@ export class AltusGpsReader {
     }
     this.previousSecond = second;
     const readNumber = (column: CsvColumn | null) =>
-      row.readOptionalNumber(column) ?? NaN;
+      readAltusNumber(row, column);
     const [year = NaN, month = NaN, ...dayAndTime] =
       this.dateColumns.map(readNumber);
     const [locked, satelliteCount = 0, lat = NaN, lon = NaN, altitudeM = NaN] =
@@ -86,6 +93,24 @@ export class AltusGpsReader {
         rssiDbm: null,
         groundStation: null,
       });
+    }
+  }
+
+  /** Ends the track at the barometer's touchdown when the fixes after it climb, as their positions are then wrong too. */
+  dropTouchdownError(samples: SampleColumns): void {
+    if (this.fixes.length === 0) {
+      return;
+    }
+    const profile = createAltitudeProfile({kind: 'altimeter', samples});
+    const landingTimeMs =
+      findLandingTimeMs(profile, findApogee(profile, 'altimeter')) ?? Infinity;
+    const [touchdownFix, ...laterFixes] = this.fixes.filter(
+      ({timeMs}) => timeMs >= landingTimeMs,
+    );
+    const maxAltitudeM = (touchdownFix?.altitudeM ?? 0) + MAX_GROUND_CLIMB_M;
+    if (laterFixes.some(({altitudeM}) => altitudeM > maxAltitudeM)) {
+      this.fixes.splice(-laterFixes.length);
+      this.rows.splice(-laterFixes.length);
     }
   }
 }

@@ -12,6 +12,10 @@ import {assertImportableSampleCount} from './importLimits';
 const INITIAL_CAPACITY = 4096;
 /** A logger can write records from different sensors slightly out of order. */
 const MAX_TIME_REVERSAL_MS = 1000;
+/** Early in a log, a time can equal the sum of the earlier ones by chance. */
+const MIN_TOTAL_ROW_COUNT = 10;
+const MIN_TOTAL_GAP_MS = 60_000;
+const MAX_TOTAL_ERROR_MS = 1000;
 const MAX_TIME_MS = 2 ** 31 - 1;
 
 /** Reads a time in seconds as milliseconds that a recording can hold. */
@@ -30,6 +34,8 @@ export class SampleCollector {
   sampleCount = 0;
   lastTimeMs = -Infinity;
 
+  private timeSumMs = 0;
+
   constructor(
     private readonly timeColumn: CsvColumn,
     private readonly maxGapMs = Infinity,
@@ -43,7 +49,7 @@ export class SampleCollector {
   addSample(row: CsvRow): number {
     const timeMs = readTimeMs(row, this.timeColumn);
     if (timeMs > this.lastTimeMs) {
-      if (timeMs - this.lastTimeMs > this.maxGapMs && this.sampleCount > 0) {
+      if (this.isAfterInvalidGap(timeMs)) {
         throw row.createError(
           this.timeColumn,
           'is much later than the row above. Rows are missing, or this row is not a sample',
@@ -60,7 +66,18 @@ export class SampleCollector {
       this.growColumns();
     }
     this.columns.timeMs[this.sampleCount] = this.lastTimeMs;
+    this.timeSumMs += timeMs;
     return this.sampleCount++;
+  }
+
+  /** A log that allows gaps still cannot end in a spreadsheet's row of totals. */
+  private isAfterInvalidGap(timeMs: number): boolean {
+    const gapMs = timeMs - this.lastTimeMs;
+    const isTotal =
+      gapMs > MIN_TOTAL_GAP_MS &&
+      this.sampleCount >= MIN_TOTAL_ROW_COUNT &&
+      Math.abs(timeMs - this.timeSumMs) <= MAX_TOTAL_ERROR_MS;
+    return isTotal || (gapMs > this.maxGapMs && this.sampleCount > 0);
   }
 
   private growColumns(): void {

@@ -5,8 +5,9 @@ import type {
 import type {Recording} from '../../domain/flights/recording';
 import {STANDARD_GRAVITY_MPS2} from '../../domain/flights/samples';
 import type {CsvFormat, CsvRowReader} from '../csv/CsvFormat';
-import type {CsvColumn, CsvHeader} from '../csv/CsvHeader';
+import type {CsvHeader} from '../csv/CsvHeader';
 import type {CsvRow} from '../csv/CsvRow';
+import {correctAltusHeader, readAltusNumber} from './altusColumns';
 import {AltusGpsReader} from './AltusGpsReader';
 import {assertFlightLog} from './assertFlightLog';
 import type {FlightLog} from './flightLog';
@@ -54,10 +55,8 @@ const findColumns = (header: CsvHeader) => ({
   across: header.findColumn('accel_y'),
   through: header.findColumn('accel_z'),
   tilt: header.findColumn('tilt'),
+  rssi: header.findColumn('rssi'),
 });
-
-const readOrNaN = (row: CsvRow, column: CsvColumn | null): number =>
-  row.readOptionalNumber(column) ?? NaN;
 
 class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
   private readonly columns: ReturnType<typeof findColumns>;
@@ -69,6 +68,7 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
   private isAscending = true;
   private hasThreeAxisSensor = false;
   private integratedSpeedMps = NaN;
+  private previousHeightM = NaN;
 
   constructor(header: CsvHeader) {
     this.columns = findColumns(header);
@@ -86,17 +86,17 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
     this.gps.readRow(row, collector.lastTimeMs);
 
     // The logged acceleration excludes gravity: it reads 0 on the pad.
-    const accelerationMps2 = readOrNaN(row, columns.acceleration);
-    samples.altitudeM[index] = readOrNaN(row, columns.height);
+    const accelerationMps2 = readAltusNumber(row, columns.acceleration);
+    samples.altitudeM[index] = this.readHeightM(row);
     samples.accelAxialG[index] = accelerationMps2 / STANDARD_GRAVITY_MPS2 + 1;
     samples.accelLateralG[index] =
       Math.hypot(
-        readOrNaN(row, columns.across),
-        readOrNaN(row, columns.through),
+        readAltusNumber(row, columns.across),
+        readAltusNumber(row, columns.through),
       ) / STANDARD_GRAVITY_MPS2;
     this.hasThreeAxisSensor ||=
-      Math.abs(readOrNaN(row, columns.along)) > MIN_WORKING_SENSOR_MPS2;
-    samples.tiltDeg[index] = readOrNaN(row, columns.tilt);
+      Math.abs(readAltusNumber(row, columns.along)) > MIN_WORKING_SENSOR_MPS2;
+    samples.tiltDeg[index] = readAltusNumber(row, columns.tilt);
     samples.verticalSpeedMps[index] = this.readSpeedMps(
       row,
       accelerationMps2,
@@ -110,6 +110,7 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
     if (!this.hasThreeAxisSensor) {
       samples.accelLateralG.fill(NaN);
     }
+    this.gps.dropTouchdownError(samples);
     const deviceName = `Altus Metrum ${this.serial ?? ''}`.trim();
     const recording: Recording = {
       kind: 'altimeter',
@@ -146,6 +147,17 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
     }
   }
 
+  /** In a telemetry log, a packet without a height repeats the last one, which would look like a rest. */
+  private readHeightM(row: CsvRow): number {
+    const heightM = readAltusNumber(row, this.columns.height);
+    const isRepeated =
+      this.columns.rssi !== null &&
+      heightM === this.previousHeightM &&
+      this.stateText.toLowerCase() !== 'landed';
+    this.previousHeightM = heightM;
+    return isRepeated ? NaN : heightM;
+  }
+
   /** Some logs have no speed on the way up. There it is the integral of the acceleration since liftoff. */
   private readSpeedMps(
     row: CsvRow,
@@ -153,20 +165,19 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
     elapsedS: number,
   ): number {
     if (!this.isAscending) {
-      return readOrNaN(row, this.columns.descentSpeed);
+      return readAltusNumber(row, this.columns.descentSpeed);
     }
     if (this.events.length > 0 && !Number.isNaN(accelerationMps2)) {
       this.integratedSpeedMps =
         (this.integratedSpeedMps || 0) + accelerationMps2 * elapsedS;
     }
-    return (
-      row.readOptionalNumber(this.columns.ascentSpeed) ??
-      this.integratedSpeedMps
-    );
+    const speedMps = readAltusNumber(row, this.columns.ascentSpeed);
+    return Number.isNaN(speedMps) ? this.integratedSpeedMps : speedMps;
   }
 }
 
 export const altusMetrumFormat: CsvFormat<Promise<FlightLog>> = {
   requiredColumns: ['serial', 'flight', 'time', 'state_name', 'height'],
+  correctHeader: correctAltusHeader,
   createReader: header => new AltusMetrumReader(header),
 };

@@ -31,15 +31,14 @@ const adaptTrackFormat = (format: CsvFormat<TrackerLog[]>): LogFormat => ({
   },
 });
 
-/** A summary is a list of labelled values, so one of its labels stands in for a header. */
-const createSummaryFormat = (label: string): LogFormat => ({
-  requiredColumns: [label],
-  createReader: () => {
-    throw new UserFacingError(
-      'This is a flight summary, which has no samples. Import the low-rate or tracker log of that flight instead.',
-    );
-  },
-});
+/** Recognizes files that cannot be imported, each by one of `labels` in place of a header. */
+const createRefusedFormats = (labels: string[], message: string): LogFormat[] =>
+  labels.map(label => ({
+    requiredColumns: [label],
+    createReader: () => {
+      throw new UserFacingError(message);
+    },
+  }));
 
 const LOG_FORMATS: LogFormat[] = [
   exportedFlightFormat,
@@ -47,7 +46,14 @@ const LOG_FORMATS: LogFormat[] = [
   blueRavenHighRateFormat,
   altusMetrumFormat,
   ...FEATHERWEIGHT_TRACK_FORMATS.map(adaptTrackFormat),
-  ...['Pad altitude ASL', 'Pad Latitude'].map(createSummaryFormat),
+  ...createRefusedFormats(
+    ['Pad altitude ASL', 'Pad Latitude'],
+    'This is a flight summary, which has no samples. Import the low-rate or tracker log of that flight instead.',
+  ),
+  ...createRefusedFormats(
+    ['gyro_roll', 'ptype'],
+    'This Altus Metrum log lacks some of the columns serial, flight, time, state_name and height. Export the flight again from AltosUI as a CSV file.',
+  ),
 ];
 
 /** Recognizes a CSV log by its header and reads it. Rejects with UserFacingError for a refused file. */
