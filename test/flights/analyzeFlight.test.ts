@@ -121,6 +121,16 @@ describe('analyzeFlight', () => {
     );
   });
 
+  it('leaves the ignition shock out of the top acceleration', async () => {
+    const {recording, truth} = generateIdealFlight();
+    addError(recording, 'accelAxialG', -0.2, 0.1, 20);
+    expectWithin(
+      (await analyzeFlight(recording)).maxAxialG,
+      truth.maxAxialG,
+      0.1,
+    );
+  });
+
   it('estimates the top speed of an altitude-only recording', async () => {
     const {recording, truth} = generateIdealFlight();
     recording.samples.speedMps.fill(NaN);

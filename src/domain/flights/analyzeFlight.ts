@@ -24,7 +24,13 @@ const findQuantityPeak = (
   samples: SampleColumns,
   quantity: Quantity,
   endMs: number,
-) => findPeak({timesMs: samples.timeMs, values: samples[quantity]}, endMs);
+  startMs?: number,
+) =>
+  findPeak(
+    {timesMs: samples.timeMs, values: samples[quantity]},
+    endMs,
+    startMs,
+  );
 
 /** For a recording without velocities. */
 const estimateMaxClimbRateMps = (
@@ -103,11 +109,12 @@ export const analyzeFlight = async (
     apogee.timeMs,
   );
   const peakSpeed = findQuantityPeak(samples, 'speedMps', apogee.timeMs);
-  // Thrust ends near the fastest climb. Later peaks are deployment shocks.
+  // Thrust lasts from liftoff to the fastest climb. Other peaks are ignition and deployment shocks.
   const peakAxial = findQuantityPeak(
     samples,
     'accelAxialG',
     peakClimb?.timeMs ?? apogee.timeMs - CLIMB_RATE_WINDOW_MS,
+    0,
   );
   await yieldToEventLoop();
 

@@ -41,15 +41,16 @@ export const getRatePerS = (
   ((getValueAt(series, endMs) - getValueAt(series, startMs)) * 1000) /
   (endMs - startMs);
 
-/** Returns the highest value up to `endMs`; null when every value there is NaN. */
+/** Returns the highest value from `startMs` to `endMs`; null when every value there is NaN. */
 export const findPeak = (
   {timesMs, values}: TimeSeries,
   endMs: number,
+  startMs = -Infinity,
 ): {timeMs: number; value: number} | null => {
   const endIndex = findTimeIndex(timesMs, endMs + 1);
   let peakIndex = -1;
   let peakValue = -Infinity;
-  for (let index = 0; index < endIndex; index++) {
+  for (let index = findTimeIndex(timesMs, startMs); index < endIndex; index++) {
     const value = values[index] ?? NaN;
     if (value > peakValue) {
       peakIndex = index;
