@@ -10,8 +10,8 @@ import type {ScriptedPacket} from '../simulator/devices/SimulatedTracker';
 const FIRST_LOG_SERIAL = 9001;
 /** Time for the ground station to report its position before the first packet. */
 export const START_DELAY_MS = 3000;
-/** Just long enough to end a track, so that days between two flights replay quickly. */
-const MAX_GAP_MS = MAX_TRACK_SILENCE_MS + 1000;
+/** Longer than every silence that the track rules measure, apart from the one that ends a launch day. */
+const MAX_SAME_DAY_GAP_MS = 30 * 60_000;
 /** The logs have no signal-to-noise ratio. */
 const SNR_DB = 5;
 
@@ -19,6 +19,12 @@ export interface LogPlayback {
   trackerSerial: number;
   durationMs: number;
 }
+
+/** Shortens a silence as far as the track rules allow, so that long logs replay quickly. */
+const shortenGapMs = (gapMs: number): number =>
+  gapMs > MAX_TRACK_SILENCE_MS
+    ? MAX_TRACK_SILENCE_MS + 1000
+    : Math.min(gapMs, MAX_SAME_DAY_GAP_MS);
 
 const createScript = (
   log: TrackerLog,
@@ -29,7 +35,7 @@ const createScript = (
   return Array.from(
     convertLogToPackets(log, trackerSerial),
     ({packet, row}) => {
-      timeMs += Math.min(row.timeMs - previousRowTimeMs, MAX_GAP_MS);
+      timeMs += shortenGapMs(row.timeMs - previousRowTimeMs);
       previousRowTimeMs = row.timeMs;
       const signal =
         row.rssiDbm === null
