@@ -39,28 +39,10 @@ const workletsPlugin: Plugin = {
   },
 };
 
-/** Strips Flow types from libraries that ship them, as Metro does for the phone. */
-const flowPlugin: Plugin = {
-  name: 'flow',
-  enforce: 'pre',
-  async transform(source, filename) {
-    if (!source.startsWith('/* @flow */')) {
-      return null;
-    }
-    const result = await transformAsync(source, {
-      filename,
-      configFile: false,
-      parserOpts: {plugins: ['jsx']},
-      plugins: ['@babel/plugin-transform-flow-strip-types'],
-    });
-    return result?.code;
-  },
-};
-
 export default defineConfig({
   root: resolvePath('.'),
   cacheDir: resolvePath('../../node_modules/.vite'),
-  plugins: [workletsPlugin, flowPlugin],
+  plugins: [workletsPlugin],
   define: {__DEV__: 'true', global: 'globalThis'},
   oxc: {jsx: {runtime: 'automatic'}},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
@@ -68,7 +50,6 @@ export default defineConfig({
     rolldownOptions: {
       resolve: {extensions},
       moduleTypes,
-      plugins: [flowPlugin],
     },
   },
   build: {rolldownOptions: {moduleTypes}, minify: false},
