@@ -42,6 +42,10 @@ const xcconfig = readProjectFile('ios/Downrange.xcconfig');
 const findObjects = (isa: string) =>
   Object.values(objects).filter(object => object.isa === isa);
 const getReferencePath = (id = '') => objects[id]?.path;
+const getBuildPhasePaths = (isa: string) =>
+  findObjects(isa)
+    .flatMap(({files = []}) => files)
+    .map(id => getReferencePath(objects[id]?.fileRef));
 
 const configurations = findObjects('XCBuildConfiguration');
 const getTargetSettings = (name: string) =>
@@ -90,12 +94,19 @@ test('references only files that exist', () => {
   ).toEqual([]);
 });
 
-test('copies the fonts, the firmware and the privacy manifest into the bundle', () => {
-  const resourcePaths = findObjects('PBXResourcesBuildPhase')
-    .flatMap(({files = []}) => files)
-    .map(id => getReferencePath(objects[id]?.fileRef));
+test('compiles the scene delegate that Info.plist names', () => {
+  const [{UISceneDelegateClassName: qualifiedName}] =
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const className = qualifiedName.replace('$(PRODUCT_MODULE_NAME).', '');
 
-  expect(resourcePaths).toEqual(
+  expect(getBuildPhasePaths('PBXSourcesBuildPhase')).toContain(
+    `Downrange/${className}.swift`,
+  );
+});
+
+test('copies the fonts, the firmware and the privacy manifest into the bundle', () => {
+  expect(getBuildPhasePaths('PBXResourcesBuildPhase')).toEqual(
     expect.arrayContaining([
       '../assets/fonts',
       '../assets/firmware',
