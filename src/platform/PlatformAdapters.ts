@@ -3,7 +3,7 @@ import type {Unsubscribe} from '../utils/Emitter';
 import type {DeviceLink} from './DeviceLink';
 import type {FileStore} from './FileStore';
 
-/** Each `setItem` is atomic. Values must stay well below 2 MB, Android's read limit. */
+/** Each `setItem` is atomic, for a value of any size. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -169,6 +169,19 @@ test('takes the Maps key and the release signing from uncommitted properties', (
   );
 });
 
+test("raises AsyncStorage's 6 MB database limit under the name that the library reads", () => {
+  const [propertyName] = findCaptures(
+    readProjectFile(
+      'node_modules/@react-native-async-storage/async-storage/android/config.gradle',
+    ),
+    /newDbSize = getPropertyOfDefault\('(\w+)'/g,
+  );
+
+  expect(readProjectFile('android/gradle.properties')).toContain(
+    `${propertyName}=500`,
+  );
+});
+
 test('compiles the location library against the Play services version of the map', () => {
   const [mapsVersion] = findCaptures(
     readProjectFile('node_modules/react-native-maps/android/build.gradle'),

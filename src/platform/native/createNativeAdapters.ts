@@ -4,9 +4,11 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
+import {Platform} from 'react-native';
 import type {PlatformAdapters} from '../PlatformAdapters';
 import {appLifecycle} from './appLifecycle';
 import {archiver} from './archiver';
+import {chunkedAsyncStorage} from './chunkedAsyncStorage';
 import {createBackgroundTask} from './createBackgroundTask';
 import {createBleDeviceLink} from './createBleDeviceLink';
 import {createNetworkMonitor} from './createNetworkMonitor';
@@ -23,7 +25,8 @@ import {systemClock} from './systemClock';
 export const createNativeAdapters = (): PlatformAdapters => ({
   deviceLink: createBleDeviceLink(),
   fileStore,
-  keyValueStore: AsyncStorage,
+  // iOS writes a large value to a file of its own, atomically and without a size limit.
+  keyValueStore: Platform.OS === 'android' ? chunkedAsyncStorage : AsyncStorage,
   systemClock,
   appLifecycle,
   permissions: createPermissionProvider(),
