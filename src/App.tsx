@@ -1,7 +1,7 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {NavigationContainer} from '@react-navigation/native';
 import {type ComponentProps, useEffect, useMemo, useState} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {
   initialWindowMetrics,
@@ -9,7 +9,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
-import {type IconName, showToast, ToastHost} from './components';
+import {DialogHost, type IconName, showToast, ToastHost} from './components';
 import {
   type AppDependencies,
   AppDependenciesContext,
@@ -32,6 +32,7 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 
 export const App = ({services, MapView}: AppDependencies) => {
   const theme = useTheme();
+  const {colors} = theme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const dependencies = useMemo(
@@ -56,28 +57,33 @@ export const App = ({services, MapView}: AppDependencies) => {
   return (
     <StoreProvider store={services.store}>
       <AppDependenciesContext value={dependencies}>
-        <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
-          <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-            <StatusBar barStyle="light-content" />
-            {isReady ? (
-              <NavigationContainer
-                ref={navigationRef}
-                theme={navigationTheme}
-                documentTitle={{enabled: false}}>
-                <AppNavigator />
-              </NavigationContainer>
-            ) : (
-              <View
-                style={[
-                  StyleSheet.absoluteFill,
-                  {backgroundColor: theme.colors.header},
-                ]}
-              />
-            )}
-          </PaperProvider>
-          <ToastHost />
-        </SafeAreaProvider>
+        {/* Neither system resizes the window for the keyboard. Screens, dialogs and banners all shrink here. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.fill,
+            {backgroundColor: isReady ? colors.background : colors.header},
+          ]}>
+          <SafeAreaProvider initialMetrics={INITIAL_METRICS}>
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+              <StatusBar barStyle="light-content" />
+              {isReady && (
+                <DialogHost>
+                  <NavigationContainer
+                    ref={navigationRef}
+                    theme={navigationTheme}
+                    documentTitle={{enabled: false}}>
+                    <AppNavigator />
+                  </NavigationContainer>
+                </DialogHost>
+              )}
+            </PaperProvider>
+            <ToastHost />
+          </SafeAreaProvider>
+        </KeyboardAvoidingView>
       </AppDependenciesContext>
     </StoreProvider>
   );
 };
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,6 +1,7 @@
 import {Text, type TextProps} from 'react-native';
 import {
   type ColorName,
+  MAX_FONT_SCALE,
   resolveColor,
   TEXT_VARIANTS,
   type TextVariant,
@@ -23,7 +24,7 @@ export const AppText = ({
   const {colors} = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         TEXT_VARIANTS[variant],

@@ -38,6 +38,7 @@ export const ConfirmDialog = ({
 }: ConfirmDialogProps) =>
   isVisible ? (
     <DialogFrame
+      title={title}
       onDismiss={onCancel}
       guardsFooter={isDestructive}
       footer={

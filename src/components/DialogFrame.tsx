@@ -1,10 +1,18 @@
-import {type ReactNode, useEffect, useState} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
-import {MAX_COLUMN_WIDTH, SCREEN_MARGIN, SPACING} from '../theme';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Modal} from 'react-native-paper';
+import {SCREEN_MARGIN, SPACING} from '../theme';
 import {Card} from './Card';
+import {DialogPortal} from './DialogHost';
+import {FormScrollView} from './FormScrollView';
+import {useChangeAnnouncement} from './useChangeAnnouncement';
+import {useColumnWidth} from './useColumnWidth';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
+import {useIsScreenCovered} from './useIsScreenCovered';
 
 interface DialogFrameProps {
+  /** Announced to screen readers when the dialog opens. */
+  title: string;
   onDismiss: () => void;
   /** Stays visible below the scrolling content. */
   footer: ReactNode;
@@ -13,63 +21,54 @@ interface DialogFrameProps {
   children: ReactNode;
 }
 
-/** The second half of a double tap must not land on a button that has just appeared. */
 const DOUBLE_TAP_WINDOW_MS = 300;
 
 const DoubleTapGuard = ({children}: {children: ReactNode}) => {
-  const [isGuarding, setIsGuarding] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsGuarding(false), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return <View style={isGuarding && styles.inert}>{children}</View>;
+  const isGuarded = useDoubleTapGuard(DOUBLE_TAP_WINDOW_MS);
+  return (
+    <View collapsable={false} style={isGuarded && styles.inert}>
+      {children}
+    </View>
+  );
 };
 
-/** A modal card at the bottom of the screen, within reach of a thumb and above the keyboard. */
+/** A modal card at the bottom of the screen, within reach of a thumb. It shows only while its screen is on top. */
 export const DialogFrame = ({
+  title,
   onDismiss,
   footer,
   guardsFooter,
   children,
-}: DialogFrameProps) => (
-  <Portal>
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={styles.fill}>
-        <Modal
-          visible
-          onDismiss={onDismiss}
-          overlayAccessibilityLabel="Close dialog"
-          style={styles.wrapper}
-          contentContainerStyle={styles.surface}>
-          <Card style={styles.card}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {guardsFooter ? <DoubleTapGuard>{footer}</DoubleTapGuard> : footer}
-          </Card>
-        </Modal>
-      </View>
-    </KeyboardAvoidingView>
-  </Portal>
-);
+}: DialogFrameProps) => {
+  const width = useColumnWidth();
+  useChangeAnnouncement(title, {announceOnMount: true});
+  return useIsScreenCovered() ? null : (
+    <DialogPortal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel="Close dialog"
+        style={styles.wrapper}
+        contentContainerStyle={[styles.surface, {width}]}>
+        <Card style={styles.card}>
+          <FormScrollView contentStyle={styles.content}>
+            {children}
+          </FormScrollView>
+          {guardsFooter ? <DoubleTapGuard>{footer}</DoubleTapGuard> : footer}
+        </Card>
+      </Modal>
+    </DialogPortal>
+  );
+};
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
   inert: {pointerEvents: 'none'},
   wrapper: {
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: SCREEN_MARGIN,
   },
-  surface: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: MAX_COLUMN_WIDTH - 2 * SCREEN_MARGIN,
-    shadowOpacity: 0,
-  },
+  surface: {flexShrink: 1, shadowOpacity: 0},
   card: {flexShrink: 1},
   content: {gap: SPACING.md, padding: SPACING.xs},
 });

@@ -3,7 +3,11 @@ import {createThemedStyles, FONTS, RADIUS, SHADOWS, SPACING} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
-import {getBalancedColumnCount, useColumnWidth} from './useColumnWidth';
+import {
+  getBalancedColumnCount,
+  getColumnBasis,
+  useColumnWidth,
+} from './useColumnWidth';
 
 export interface LinkTile {
   icon: IconName;
@@ -24,7 +28,7 @@ export const LinkTileRow = ({links}: {links: readonly LinkTile[]}) => {
     useColumnWidth() + TILE_GAP,
     MIN_TILE_WIDTH * fontScale + TILE_GAP,
   );
-  const flexBasis = `${100 / (columnCount + 1)}%` as const;
+  const flexBasis = getColumnBasis(columnCount);
   return (
     <View style={styles.row}>
       {links.map(({icon, label, onPress, badge}) => (

@@ -4,6 +4,7 @@ import {
   type ColorName,
   estimateTextWidth,
   FONTS,
+  MAX_FONT_SCALE,
   MIN_FONT_SIZE,
   TEXT_VARIANTS,
   type TextVariant,
@@ -33,7 +34,7 @@ export const QuantityText = ({
   color = 'text',
   unitColor = color,
   maxWidth = Infinity,
-  maxFontScale = 2,
+  maxFontScale = MAX_FONT_SCALE,
 }: QuantityTextProps) => {
   const {fontScale} = useWindowDimensions();
   const fullSize = fontSize * Math.min(fontScale, maxFontScale);

@@ -84,7 +84,7 @@ export const RingGauge = ({
               variant="hero"
               fontSize={quantity.unit === '' ? 26 : 30}
               color={isStale ? 'onHeaderSecondary' : 'onHeader'}
-              maxWidth={discSize - 12}
+              maxWidth={discSize - (quantity.unit === '' ? 22 : 12)}
               maxFontScale={1}
             />
             {renderSmallText(caption)}

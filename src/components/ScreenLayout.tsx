@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-aware-scroll-view';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   createThemedStyles,
@@ -8,6 +7,7 @@ import {
   SCREEN_MARGIN,
   SPACING,
 } from '../theme';
+import {FormScrollView} from './FormScrollView';
 import {
   HEADER_OVERLAP,
   ScreenHeader,
@@ -22,9 +22,6 @@ interface ScreenLayoutProps extends ScreenHeaderProps {
   footer?: ReactNode;
   children?: ReactNode;
 }
-
-/** Keeps a field's error line visible above the keyboard. */
-const KEYBOARD_CLEARANCE = 120;
 
 export const ScreenLayout = ({
   mode = 'scroll',
@@ -45,22 +42,10 @@ export const ScreenLayout = ({
       <View style={styles.fill}>
         {mode !== 'fullBleed' && <SkyGradient />}
         {mode === 'scroll' && (
-          <KeyboardAwareScrollView
-            enableOnAndroid
-            enableResetScrollToCoords={false}
-            extraHeight={KEYBOARD_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.grow}>
-            <View
-              style={[
-                styles.column,
-                styles.content,
-                styles.grow,
-                bottomPadding,
-              ]}>
-              {children}
-            </View>
-          </KeyboardAwareScrollView>
+          <FormScrollView
+            contentStyle={[styles.column, styles.content, bottomPadding]}>
+            {children}
+          </FormScrollView>
         )}
         {mode === 'fixed' && (
           <View
@@ -82,7 +67,6 @@ export const ScreenLayout = ({
 const useStyles = createThemedStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   fill: {flex: 1},
-  grow: {flexGrow: 1},
   column: {
     alignSelf: 'center',
     width: '100%',

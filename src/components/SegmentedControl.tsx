@@ -1,7 +1,20 @@
-import {View} from 'react-native';
-import {createThemedStyles, FONTS, MIN_TOUCH_SIZE, SPACING} from '../theme';
+import sum from 'lodash/sum';
+import {useWindowDimensions, View} from 'react-native';
+import {
+  createThemedStyles,
+  estimateTextWidth,
+  FONTS,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  SPACING,
+} from '../theme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
+import {
+  getBalancedColumnCount,
+  getColumnBasis,
+  useCardContentWidth,
+} from './useColumnWidth';
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -12,6 +25,31 @@ interface SegmentedControlProps<Value> {
   disabled?: boolean;
 }
 
+const FONT_SIZE = 14;
+const SEGMENT_PADDING = SPACING.xs;
+
+/** Segments take their label's width in a single row, and equal widths in several rows. */
+const useSegmentBasis = (labels: string[]) => {
+  const availableWidth = useCardContentWidth();
+  const fontSize =
+    FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const widths = labels.map(label =>
+    Math.max(
+      MIN_TOUCH_SIZE,
+      estimateTextWidth(label, fontSize) + 2 * SEGMENT_PADDING,
+    ),
+  );
+  return sum(widths) <= availableWidth
+    ? 'auto'
+    : getColumnBasis(
+        getBalancedColumnCount(
+          labels.length,
+          availableWidth,
+          Math.max(...widths),
+        ),
+      );
+};
+
 export const SegmentedControl = <Value,>({
   label,
   options,
@@ -20,6 +58,7 @@ export const SegmentedControl = <Value,>({
   disabled,
 }: SegmentedControlProps<Value>) => {
   const styles = useStyles();
+  const flexBasis = useSegmentBasis(options.map(option => option.label));
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -31,7 +70,11 @@ export const SegmentedControl = <Value,>({
             aria-checked={isSelected}
             disabled={disabled || option.disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}>
+            style={[
+              styles.segment,
+              {flexBasis},
+              isSelected && styles.selected,
+            ]}>
             <AppText
               color={isSelected ? 'onSelected' : 'text'}
               align="center"
@@ -58,9 +101,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SEGMENT_PADDING,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
   selected: {backgroundColor: colors.selected},
-  label: {fontFamily: FONTS.medium, fontSize: 14},
+  label: {fontFamily: FONTS.medium, fontSize: FONT_SIZE},
 }));

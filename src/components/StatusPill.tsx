@@ -17,6 +17,8 @@ interface StatusPillProps {
   label: string;
   /** Announced instead of `label` when it changes. Set it when the label holds a running age. */
   announcement?: string;
+  /** Never announces a change. */
+  isSilent?: boolean;
   /** Draws no background. */
   plain?: boolean;
 }
@@ -26,10 +28,11 @@ export const StatusPill = ({
   icon,
   label,
   announcement = label,
+  isSilent = false,
   plain = false,
 }: StatusPillProps) => {
   const {colors} = useTheme();
-  useChangeAnnouncement(announcement);
+  useChangeAnnouncement(isSilent ? '' : announcement);
   const color = tone === 'outline' ? 'text' : tone;
   const pillColors =
     tone === 'outline'

@@ -1,13 +1,20 @@
+import {useRef} from 'react';
 import {type TextInputProps, View} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import {createThemedStyles, FONTS, RADIUS, SPACING} from '../theme';
 import {AppText} from './AppText';
+import {useSetFocusedField} from './FormScrollView';
 import {Icon} from './Icon';
 import {useChangeAnnouncement} from './useChangeAnnouncement';
 
 interface TextFieldProps extends Omit<
   TextInputProps,
-  'style' | 'selectionColor' | 'cursorColor' | 'placeholderTextColor'
+  | 'style'
+  | 'onFocus'
+  | 'onBlur'
+  | 'selectionColor'
+  | 'cursorColor'
+  | 'placeholderTextColor'
 > {
   label: string;
   unit?: string;
@@ -38,8 +45,19 @@ export const TextField = ({
   ...inputProps
 }: TextFieldProps) => {
   const styles = useStyles();
+  const fieldRef = useRef<View>(null);
+  const isFocused = useRef(false);
+  const setFocusedField = useSetFocusedField();
+  const handleFocusChange = (hasFocus: boolean) => {
+    isFocused.current = hasFocus;
+    setFocusedField(hasFocus ? fieldRef.current : null);
+  };
+
   return (
-    <View style={styles.field}>
+    <View
+      ref={fieldRef}
+      style={styles.field}
+      onLayout={() => isFocused.current && handleFocusChange(true)}>
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>
@@ -49,7 +67,11 @@ export const TextField = ({
           accessibilityLabel={label}
           accessibilityHint={unit}
           maxFontSizeMultiplier={1.5}
+          // Gives the iOS number pads a Done key.
+          returnKeyType="done"
           error={Boolean(error)}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           outlineStyle={styles.outline}
           style={styles.input}
           contentStyle={[styles.inputText, !!unit && styles.inputTextWithUnit]}
@@ -57,6 +79,7 @@ export const TextField = ({
         />
         {unit ? (
           <AppText
+            aria-hidden
             color="textSecondary"
             maxFontSizeMultiplier={1.5}
             style={styles.unit}>

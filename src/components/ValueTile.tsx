@@ -4,7 +4,11 @@ import {formatAge, type Quantity, spellAge} from '../domain/format';
 import {createThemedStyles, RADIUS, SPACING, type Tone} from '../theme';
 import {AppText} from './AppText';
 import {QuantityText} from './QuantityText';
-import {getBalancedColumnCount, useCardContentWidth} from './useColumnWidth';
+import {
+  getBalancedColumnCount,
+  getColumnBasis,
+  useCardContentWidth,
+} from './useColumnWidth';
 
 export interface Reading {
   label: string;
@@ -55,8 +59,7 @@ export const TileRow = ({children}: {children: ReactNode}) => {
     availableWidth,
     MIN_TILE_WIDTH * fontScale + TILE_GAP,
   );
-  // Just too wide for one more column; flexGrow takes up the rest.
-  const flexBasis = `${100 / (columnCount + 1)}%` as const;
+  const flexBasis = getColumnBasis(columnCount);
   return (
     <TileWidthContext value={availableWidth / columnCount - TILE_GAP}>
       <View style={styles.row}>

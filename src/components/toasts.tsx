@@ -1,4 +1,5 @@
 import {AccessibilityInfo, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {
@@ -20,6 +21,7 @@ interface ToastContent {
 const TOAST_TYPE = 'status';
 /** Keeps the back button and the header's actions uncovered. */
 const HEADER_CLEARANCE = 76;
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
 
 export const showToast = (
   tone: Tone,
@@ -58,8 +60,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
-    <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + HEADER_CLEARANCE}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
   );
 };
 

@@ -17,3 +17,7 @@ export const getBalancedColumnCount = (
   const maxColumnCount = Math.max(1, Math.floor(availableWidth / minItemWidth));
   return Math.ceil(itemCount / Math.ceil(itemCount / maxColumnCount));
 };
+
+/** The flexBasis that is just too wide for one more column. `flexGrow` takes up the rest. */
+export const getColumnBasis = (columnCount: number) =>
+  `${100 / (columnCount + 1) + 0.1}%` as const;

@@ -1,4 +1,7 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {ErrorBoundary} from '../components';
 import {CalibrationScreen} from '../screens/Calibration/CalibrationScreen';
@@ -24,14 +27,18 @@ import type {RouteParams} from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 any rightward swipe goes back by default, also one on a chart, slider or map.
+  fullScreenGestureEnabled: false,
+};
+
 const wrapScreen = ({children}: {children: ReactElement}) => (
   <ErrorBoundary>{children}</ErrorBoundary>
 );
 
 export const ScreenStack = () => (
-  <Stack.Navigator
-    screenOptions={{headerShown: false}}
-    screenLayout={wrapScreen}>
+  <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={wrapScreen}>
     <Stack.Screen name="Devices" component={DevicesScreen} />
     <Stack.Screen name="Scan" component={ScanScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -21,6 +21,7 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MIN_FONT_SIZE = 12;
+export const MAX_FONT_SCALE = 2;
 /** Limit for text inside a box that cannot grow, such as the header or the gauge. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 
