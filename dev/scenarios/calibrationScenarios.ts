@@ -45,6 +45,14 @@ export const calibrationScenarios = createScreenScenarios('Calibration', [
       await measureFaces(computer, harness, 5);
       computer.setInRange(false);
     },
+    interactions: {
+      resumed: async app => {
+        await app.control(({simulation}) =>
+          simulation.devices.forEach(device => device.setInRange(true)),
+        );
+        await app.waitForText('Turn it as shown');
+      },
+    },
   },
   {
     name: 'calibration-measured',

@@ -1,3 +1,4 @@
+import {rocketDevicesChosen} from '../../src/core/readiness/rocket.slice';
 import {createScreenScenarios} from './flightComputerSetUp';
 import type {AppDriver} from './Scenario';
 
@@ -87,6 +88,41 @@ export const dashboardScenarios = createScreenScenarios('Dashboard', [
     prepare: async (computer, harness) => {
       computer.setInRange(false);
       await harness.advanceTime(70_000);
+    },
+  },
+  {
+    name: 'dashboard-disconnected',
+    description: 'The flyer chose Disconnect',
+    prepare: async ({deviceId}, harness) => {
+      await harness.waitForResult(
+        harness.services.connections.disconnectDevice(deviceId),
+      );
+      await harness.advanceTime(5000);
+    },
+  },
+  {
+    name: 'dashboard-bluetooth-off',
+    description: 'Bluetooth is switched off while channels are armed',
+    options: {armedIndexes: [1, 2]},
+    prepare: async (_computer, harness) => {
+      harness.simulation.setAdapterState('off');
+      await harness.advanceTime(5000);
+    },
+  },
+  {
+    name: 'dashboard-not-in-rocket',
+    description: 'A spare flight computer, which has no verdict of its own',
+    prepare: ({deviceId}, {services}) =>
+      services.store.dispatch(rocketDevicesChosen({[deviceId]: false})),
+  },
+  {
+    name: 'dashboard-abort-on-tilt',
+    description:
+      'An unstable rocket passes 90° within 2 s, so the apogee channel fires at once',
+    options: {armedIndexes: [1, 2]},
+    prepare: async (_computer, harness) => {
+      harness.simulation.launchRocket({isUnstable: true});
+      await harness.advanceTime(2000);
     },
   },
   {

@@ -15,6 +15,7 @@ export const deploymentScenarios = createScreenScenarios('Deployment', [
         await app.press('Timer');
         await app.press('Save');
       },
+      'abort-on-tilt': app => app.scrollTo('Abort on tilt'),
       timer: app => app.press('Timer'),
       saved: async app => {
         await app.fill('Channel 2 altitude above pad', '450');
@@ -60,6 +61,11 @@ export const deploymentScenarios = createScreenScenarios('Deployment', [
     name: 'deployment-out-of-range',
     description: 'The settings last read, without a connection',
     prepare: computer => computer.setInRange(false),
+  },
+  {
+    name: 'deployment-recovery-mode',
+    description: 'The settings cannot be read after an interrupted update',
+    options: {isInRecoveryMode: true},
   },
   {
     name: 'deployment-changed-by-update',

@@ -112,6 +112,17 @@ export const deviceScenarios: Scenario[] = [
       );
       await harness.advanceTime(3000);
     },
+    interactions: {
+      'forget-armed': async app => {
+        await app.press(`Options for ${LONG_NAME}`);
+        await app.press('Forget');
+      },
+      'battery-type': async app => {
+        await app.press('9 V battery');
+        await app.press('Options for Backup');
+        await app.press('Battery type');
+      },
+    },
   },
   {
     name: 'scan-club-launch',

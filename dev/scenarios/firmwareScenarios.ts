@@ -87,6 +87,14 @@ export const firmwareScenarios: Scenario[] = [
     }),
   },
   {
+    name: 'firmware-out-of-range',
+    description: 'A flight computer with an update is out of range.',
+    setUp: withFlightComputer((harness, computer) => {
+      computer.setInRange(false);
+      return harness.advanceTime(10_000);
+    }),
+  },
+  {
     name: 'firmware-damaged-image',
     description: 'The bundled image fails its check when Update is tapped.',
     setUp: withFlightComputer((harness, {identity}) => {

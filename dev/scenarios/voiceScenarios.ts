@@ -79,6 +79,33 @@ export const voiceScenarios: Scenario[] = [
     interactions: {comparison: app => app.scrollTo(/^Aborts past/)},
   },
   {
+    name: 'go-for-launch-battery-question',
+    description: 'The battery type of a tracker heard by radio is not known',
+    setUp: async harness => {
+      const {computer, tracker} = await setUpArmedRocket(harness);
+      tracker.setInRange(false);
+      await harness.advanceTime(1000);
+      tracker.batteryV = 8.21;
+      await harness.advanceTime(10_000);
+      return openChecks(computer);
+    },
+    interactions: {question: app => app.scrollTo(/^Which battery/)},
+  },
+  {
+    name: 'go-for-launch-nothing-ticked',
+    description: 'No device is ticked as being in the rocket',
+    setUp: async harness => {
+      const {computer, tracker} = await setUpArmedRocket(harness);
+      harness.services.store.dispatch(
+        rocketDevicesChosen({
+          [computer.deviceId]: false,
+          [tracker.deviceId]: false,
+        }),
+      );
+      return openChecks(computer);
+    },
+  },
+  {
     name: 'voice-telemetry',
     description:
       'A flight from liftoff, with readouts and callouts in the panel',

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {settingsChanged} from '../../src/core/settings.slice';
 import {
   createRenderHarness,
@@ -86,6 +86,18 @@ test('two connected altimeters are compared, with their simultaneous charges', a
       /Booster bay channel 1 and Backup channel 1 fire at the same moment/,
     ),
   ).toBeOnTheScreen();
+});
+
+test('the checks ask for the battery type of a tracker heard by radio', async () => {
+  const {harness, computer, tracker} = await renderReadyRocket();
+  act(() => tracker.setInRange(false));
+  tracker.batteryV = 8.21;
+  await harness.advanceTime(2000);
+  await openScreen('GoForLaunch', {deviceId: computer.deviceId});
+
+  await pressControl('2-cell LiPo', 'radio');
+
+  expect(screen.getByText('GO')).toBeOnTheScreen();
 });
 
 test('Settings plays a sample', async () => {

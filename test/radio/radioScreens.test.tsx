@@ -63,10 +63,10 @@ describe('Channel list', () => {
 
   test.each([
     ['Stop monitoring', () => pressControl(/Stop monitoring/)],
-    ['going back', () => act(() => navigationRef.goBack())],
+    ['going back', () => act(async () => navigationRef.goBack())],
     [
       'returning to Devices',
-      () => act(() => navigationRef.dispatch({type: 'POP_TO_TOP'})),
+      () => act(async () => navigationRef.dispatch({type: 'POP_TO_TOP'})),
     ],
   ])('%s restores the own channel', async (_name, exitMonitoring) => {
     const {harness, station, ownChannel, showScreen} = await setUpScanned();

@@ -11,13 +11,13 @@ export const CalibrationIntro = () => (
   <>
     <Card title="Calibrate the accelerometer">
       <AppText color="textSecondary">
-        Six positions correct the tilt and acceleration readings. It takes about
-        a minute, and nothing changes until you save.
+        This corrects the tilt and acceleration readings. It takes about a
+        minute, and nothing changes until you save.
       </AppText>
-      <FaceGrid />
-    </Card>
-    <Card title="Before you start">
       <NumberedSteps steps={STEPS} />
+    </Card>
+    <Card title="The six positions">
+      <FaceGrid />
     </Card>
   </>
 );

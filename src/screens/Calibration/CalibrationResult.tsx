@@ -5,6 +5,7 @@ import {
   Hero,
   RingGauge,
   StateMessage,
+  useChangeAnnouncement,
 } from '../../components';
 import type {CalibrationProgress} from '../../core/flightComputer/calibration.slice';
 import {CALIBRATION_FACES} from '../../domain/flightComputer/calibrationFaces';
@@ -16,13 +17,22 @@ interface CalibrationResultProps {
 
 const FACE_COUNT = CALIBRATION_FACES.length;
 
+const TITLES = {
+  measured: 'Ready to save',
+  saving: 'Ready to save',
+  saved: 'Calibration complete',
+  rejected: 'The readings do not add up',
+};
+
 export const CalibrationResult = ({progress}: CalibrationResultProps) => {
+  const title = TITLES[progress.step];
+  useChangeAnnouncement(title, {announceOnMount: true});
   if (progress.step === 'rejected') {
     return (
       <Card>
         <StateMessage
           tone="danger"
-          title="The readings do not add up"
+          title={title}
           message="Nothing was saved, and the old calibration is still in force. Try again on a steady table. If it fails again, the accelerometer may be damaged: do not fly it."
         />
       </Card>
@@ -41,13 +51,13 @@ export const CalibrationResult = ({progress}: CalibrationResultProps) => {
         />
       }>
       <AppText variant="title" role="heading" align="center">
-        {isSaved ? 'Calibration complete' : 'Ready to save'}
+        {title}
       </AppText>
       {progress.step === 'measured' && progress.errorMessage !== null ? (
         <Banner
           tone="danger"
           title="Save was not confirmed"
-          message={`${progress.errorMessage} Your measurements are kept, so you can save again.`}
+          message={`${progress.errorMessage} Your measurements are kept.`}
         />
       ) : (
         <AppText color="textSecondary" align="center">

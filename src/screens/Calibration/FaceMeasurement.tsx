@@ -21,6 +21,17 @@ interface FaceMeasurementProps {
 
 const MAX_DRAWING_SIZE = 170;
 
+const PILLS = {
+  oriented: {tone: 'good', icon: 'check-circle', label: 'In position'},
+  misoriented: {
+    tone: 'caution',
+    icon: 'rotate-3d-variant',
+    label: 'Turn it as shown',
+  },
+  still: {tone: 'good', icon: 'check-circle', label: 'Still'},
+  moving: {tone: 'caution', icon: 'vibrate', label: 'Moving'},
+} as const;
+
 export const FaceMeasurement = ({progress, isPaused}: FaceMeasurementProps) => {
   const {faceIndex, isStill, isOriented} = progress;
   const faceFraction = isPaused ? 0 : progress.faceFraction;
@@ -29,7 +40,9 @@ export const FaceMeasurement = ({progress, isPaused}: FaceMeasurementProps) => {
     useWindowDimensions().height / 5,
     MAX_DRAWING_SIZE,
   );
-  useChangeAnnouncement(`${face?.title}. ${face?.instruction}`);
+  useChangeAnnouncement(`${face?.title}. ${face?.instruction}`, {
+    announceOnMount: true,
+  });
   if (face === undefined) {
     return null;
   }
@@ -63,24 +76,14 @@ export const FaceMeasurement = ({progress, isPaused}: FaceMeasurementProps) => {
             />
           ) : (
             <>
-              {isOriented ? (
-                <StatusPill
-                  tone="good"
-                  icon="check-circle"
-                  label="In position"
-                />
-              ) : (
-                <StatusPill
-                  tone="caution"
-                  icon="rotate-3d-variant"
-                  label="Turn it as shown"
-                />
-              )}
-              {isStill ? (
-                <StatusPill tone="good" icon="check-circle" label="Still" />
-              ) : (
-                <StatusPill tone="caution" icon="vibrate" label="Moving" />
-              )}
+              <StatusPill
+                {...(isOriented ? PILLS.oriented : PILLS.misoriented)}
+              />
+              {/* A hand makes this flip several times a second. */}
+              <StatusPill
+                {...(isStill ? PILLS.still : PILLS.moving)}
+                isSilent
+              />
             </>
           )}
         </View>

@@ -4,7 +4,7 @@ import type {RadioChannel} from '../../domain/radio/channelPlans';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useServices} from '../../hooks/useServices';
 import type {ScreenProps} from '../../navigation/routes';
-import {RadioDeviceScreen} from '../shared/radio/RadioDeviceScreen';
+import {SavedDeviceGate} from '../shared/devices/SavedDeviceGate';
 import {ChangeResult} from './ChangeResult';
 import {ChannelForm} from './ChannelForm';
 
@@ -21,7 +21,7 @@ export const ChangeChannelScreen = ({
     'The channel was not changed.',
   );
   return (
-    <RadioDeviceScreen title="Change channel" deviceId={deviceId}>
+    <SavedDeviceGate title="Change channel" deviceId={deviceId}>
       {device =>
         change === null ? (
           <ChannelForm
@@ -40,6 +40,6 @@ export const ChangeChannelScreen = ({
           />
         )
       }
-    </RadioDeviceScreen>
+    </SavedDeviceGate>
   );
 };

@@ -18,6 +18,7 @@ import {
   type RadioChannel,
 } from '../../domain/radio/channelPlans';
 import {describeChannelChange} from '../../domain/radio/describeChannelChange';
+import {formatDeviceTitle} from '../shared/devices/formatDeviceTitle';
 import {WaitingForChannelNotice} from '../shared/radio/WaitingForChannelNotice';
 
 interface Props {
@@ -67,7 +68,7 @@ export const ChangeResult = ({
   return (
     <ScreenLayout
       title="Change channel"
-      subtitle={device.name}
+      subtitle={formatDeviceTitle(device)}
       footer={
         <ButtonRow>
           <PillButton

@@ -13,6 +13,7 @@ import {
 } from '../../domain/radio/channelPlans';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
+import {formatDeviceTitle} from '../shared/devices/formatDeviceTitle';
 import {useAirborneGuard} from '../shared/radio/useAirborneGuard';
 import {WaitingForChannelNotice} from '../shared/radio/WaitingForChannelNotice';
 import {ChannelHero} from './ChannelHero';
@@ -67,7 +68,10 @@ export const ChannelForm = ({device, isChanging, onSubmit}: Props) => {
   );
 
   return (
-    <ScreenLayout title="Change channel" subtitle={device.name} footer={footer}>
+    <ScreenLayout
+      title="Change channel"
+      subtitle={formatDeviceTitle(device)}
+      footer={footer}>
       <ChannelHero
         tracker={isTracker ? device : followedTracker}
         groundStation={isTracker ? groundStation : device}

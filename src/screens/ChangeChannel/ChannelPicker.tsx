@@ -48,7 +48,6 @@ export const ChannelPicker = ({choice, children}: Props) => {
             value={choice.text}
             onChangeText={choice.setText}
             keyboardType="number-pad"
-            returnKeyType="done"
             maxLength={3}
             selectTextOnFocus
           />

@@ -1,9 +1,9 @@
 import type {ScreenProps} from '../../navigation/routes';
-import {RadioDeviceScreen} from '../shared/radio/RadioDeviceScreen';
+import {SavedDeviceGate} from '../shared/devices/SavedDeviceGate';
 import {ChannelList} from './ChannelList';
 
 export const ChannelListScreen = ({route}: ScreenProps<'ChannelList'>) => (
-  <RadioDeviceScreen title="Channel list" deviceId={route.params.deviceId}>
+  <SavedDeviceGate title="Channel list" deviceId={route.params.deviceId}>
     {groundStation => <ChannelList groundStation={groundStation} />}
-  </RadioDeviceScreen>
+  </SavedDeviceGate>
 );

@@ -18,9 +18,9 @@ import {
 } from '../../domain/flightComputer/liveSample';
 import {formatCount} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useServices} from '../../hooks/useServices';
 import {getUserMessage} from '../../utils/errors';
-import {useDoubleTapGuard} from '../shared/flightComputer/useDoubleTapGuard';
 import {ChannelPicker} from './ChannelPicker';
 
 interface ArmDialogProps {

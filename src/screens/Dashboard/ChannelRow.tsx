@@ -86,16 +86,9 @@ export const ChannelRow = ({status, deployment, units}: ChannelRowProps) => {
         </AppText>
       </View>
       <View style={isOneLine ? styles.pillRow : styles.pillColumn}>
-        <StatusPill
-          {...continuityPill}
-          plain
-          announcement={`${name}, ${continuityPill.label}`}
-        />
+        <StatusPill {...continuityPill} plain isSilent />
         <View style={isOneLine && styles.stateColumn}>
-          <StatusPill
-            {...statePill}
-            announcement={`${name}, ${statePill.label}`}
-          />
+          <StatusPill {...statePill} isSilent />
         </View>
       </View>
     </View>

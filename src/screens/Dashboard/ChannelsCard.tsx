@@ -1,38 +1,41 @@
-import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Card} from '../../components';
-import type {ChannelStatus} from '../../domain/flightComputer/channelStatus';
-import type {DeploymentConfig} from '../../domain/flightComputer/deploymentConfig';
-import type {UnitSystem} from '../../domain/settings';
+import {Card, useChangeAnnouncement} from '../../components';
+import {selectChannelStatuses} from '../../core/flightComputer/arming.selectors';
+import {selectDeploymentConfig} from '../../core/flightComputer/deployment.selectors';
+import {selectFreshSample} from '../../core/flightComputer/liveSamples.selectors';
+import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import {SPACING} from '../../theme';
+import {ArmedStatusPill} from '../shared/flightComputer/ArmedStatusPill';
 import {ChannelRow} from './ChannelRow';
+import {describeChannelStatuses} from './describeChannelStatuses';
 
-interface ChannelsCardProps {
-  statuses: ChannelStatus[];
-  config: DeploymentConfig | null;
-  units: UnitSystem;
-  /** Shown above the rows. */
-  children?: ReactNode;
-}
+export const ChannelsCard = ({deviceId}: {deviceId: string}) => {
+  const units = useUnits();
+  const config = useAppSelector(state =>
+    selectDeploymentConfig(state, deviceId),
+  );
+  const statuses = useAppSelector(state =>
+    selectChannelStatuses(state, deviceId),
+  );
+  const isLive = useAppSelector(
+    state => selectFreshSample(state, deviceId) !== null,
+  );
+  useChangeAnnouncement(describeChannelStatuses(statuses));
 
-export const ChannelsCard = ({
-  statuses,
-  config,
-  units,
-  children,
-}: ChannelsCardProps) => (
-  <Card style={styles.card}>
-    {children}
-    {statuses.map(status => (
-      <ChannelRow
-        key={status.index}
-        status={status}
-        deployment={config?.channels[status.index - 1] ?? null}
-        units={units}
-      />
-    ))}
-  </Card>
-);
+  return (
+    <Card style={styles.card}>
+      {!isLive && <ArmedStatusPill deviceId={deviceId} />}
+      {statuses.map(status => (
+        <ChannelRow
+          key={status.index}
+          status={status}
+          deployment={config?.channels[status.index - 1] ?? null}
+          units={units}
+        />
+      ))}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {

@@ -11,8 +11,8 @@ import {PYRO_CHANNEL_INDEXES} from '../../domain/flightComputer/liveSample';
 import {isAirborne} from '../../domain/flightPhase';
 import {formatCount} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useServices} from '../../hooks/useServices';
-import {useDoubleTapGuard} from '../shared/flightComputer/useDoubleTapGuard';
 import {ChannelPicker} from './ChannelPicker';
 
 interface DisarmDialogProps {

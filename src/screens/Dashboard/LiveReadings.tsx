@@ -8,6 +8,7 @@ import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import {useLaunchReadiness} from '../shared/readiness/useLaunchReadiness';
 import {VerdictGauge} from '../shared/readiness/VerdictGauge';
 import {VerdictSummary} from '../shared/readiness/VerdictSummary';
+import {ArmUnconfirmedNotice} from './ArmUnconfirmedNotice';
 import {PhaseGauge} from './PhaseGauge';
 import {ReadingsHero} from './ReadingsHero';
 
@@ -45,19 +46,18 @@ export const LiveReadings = ({device, onTap}: LiveReadingsProps) => {
           <VerdictGauge readiness={readiness} />
         )
       }
-      summary={
-        !hasLeftPad && (
-          <VerdictSummary
-            readiness={readiness}
-            notice={isUnticked ? UNTICKED_NOTICE : undefined}
-            onPress={onTap}
-          />
-        )
-      }
       sample={sample}
       ageMs={ageMs}
       batteryType={device.batteryType}
-      units={units}
-    />
+      units={units}>
+      {!hasLeftPad && (
+        <VerdictSummary
+          readiness={readiness}
+          notice={isUnticked ? UNTICKED_NOTICE : undefined}
+          onPress={onTap}
+        />
+      )}
+      <ArmUnconfirmedNotice deviceId={device.id} />
+    </ReadingsHero>
   );
 };

@@ -17,7 +17,7 @@ import {COMPACT_MAX_FONT_SCALE} from '../../theme';
 interface ReadingsHeroProps {
   gauge: ReactNode;
   /** Shown between the gauge and the tiles. */
-  summary?: ReactNode;
+  children: ReactNode;
   sample: LiveFlightSample | null;
   /** Null while the sample is fresh. */
   ageMs: number | null;
@@ -33,7 +33,7 @@ const AXIS_FIELDS = [
 
 export const ReadingsHero = ({
   gauge,
-  summary,
+  children,
   sample,
   ageMs,
   batteryType,
@@ -54,7 +54,7 @@ export const ReadingsHero = ({
         quantity: formatAngle(sample?.tiltDeg ?? null, 1),
         ageMs,
       }}>
-      {summary}
+      {children}
       <TileRow>
         <ValueTile
           label="Axial"

@@ -1,7 +1,8 @@
 import type {FormikErrors} from 'formik';
-import {AppText, Card, SwitchRow, TextField} from '../../components';
+import {AppText, Card, SwitchRow} from '../../components';
 import type {DeploymentFormValues} from '../../domain/flightComputer/deploymentForm';
 import {FieldRow} from './FieldRow';
+import {NumberField} from './NumberField';
 
 interface AbortCardProps {
   values: DeploymentFormValues;
@@ -24,11 +25,9 @@ export const AbortCard = ({
     label: string,
     unit: string,
   ) => (
-    <TextField
+    <NumberField
       label={label}
       unit={unit}
-      keyboardType="decimal-pad"
-      returnKeyType="done"
       value={values[field]}
       error={errors[field]}
       disabled={isDisabled}
@@ -52,7 +51,7 @@ export const AbortCard = ({
       )}
       <AppText variant="caption" color="textSecondary">
         {values.isAbortOnTiltEnabled
-          ? 'If the rocket leans past this tilt within this many seconds of liftoff, the apogee channels fire at once. Descent channels stay live. Channels that fire at burnout, or on a timer from liftoff or burnout, do not fire.'
+          ? 'Past this tilt, this soon after liftoff, apogee channels fire at once. Descent channels stay live. Channels set from liftoff or burnout do not fire.'
           : 'Every channel waits for its own trigger, however the rocket flies.'}
       </AppText>
     </Card>

@@ -7,7 +7,6 @@ import {
   IconAvatar,
   type IconName,
   SegmentedControl,
-  TextField,
 } from '../../components';
 import {
   type ChannelDeployment,
@@ -24,6 +23,7 @@ import {getLengthUnit} from '../../domain/format';
 import type {UnitSystem} from '../../domain/settings';
 import {SPACING} from '../../theme';
 import {FieldRow} from './FieldRow';
+import {NumberField} from './NumberField';
 
 interface ChannelCardProps {
   values: ChannelFormValues;
@@ -67,12 +67,10 @@ export const ChannelCard = ({
     label: string,
     unit: string,
   ) => (
-    <TextField
+    <NumberField
       label={label}
       accessibilityLabel={`${name} ${label.toLowerCase()}`}
       unit={unit}
-      keyboardType="decimal-pad"
-      returnKeyType="done"
       value={values[field]}
       error={errors[field]}
       disabled={isDisabled}

@@ -7,11 +7,11 @@ import {
   ScreenLayout,
 } from '../../components';
 import {parseChannelValues} from '../../domain/flightComputer/deploymentForm';
-import {formatList} from '../../domain/format';
+import {formatCount} from '../../domain/format';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {AbortCard} from './AbortCard';
 import {ChannelCard} from './ChannelCard';
-import {getChannelErrors, listInvalidFields} from './formErrors';
+import {getChannelErrors, listFieldErrors} from './formErrors';
 import {MismatchDialog} from './MismatchDialog';
 import {
   type DeploymentFormOptions,
@@ -38,16 +38,17 @@ export const DeploymentForm = ({
   const leaveGuard = useLeaveGuard(formik.dirty);
   const isSaving = saveState.step === 'saving';
   const isDisabled = isLocked || isSaving;
-  const invalidFields = listInvalidFields(formik.values, errors);
+  const fieldErrors = listFieldErrors(formik.values, errors);
   const changeField = (name: string, value: unknown) =>
     void formik.setFieldValue(name, value);
 
   const footer = (
     <>
-      {invalidFields.length > 0 && (
+      {fieldErrors.length > 0 && (
         <Banner
           tone="danger"
-          title={`Not saved: check ${formatList(invalidFields)}`}
+          title={`Not saved: fix ${formatCount(fieldErrors.length, 'field')}`}
+          message={fieldErrors[0]}
         />
       )}
       {saveState.step === 'failed' && (

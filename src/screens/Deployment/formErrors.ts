@@ -13,8 +13,8 @@ export const getChannelErrors = (
   return typeof channelErrors === 'object' ? channelErrors : {};
 };
 
-/** Names each invalid field, since it can be scrolled out of view. */
-export const listInvalidFields = (
+/** Each error with the name of its field, since the field can be scrolled out of view. */
+export const listFieldErrors = (
   {channels}: DeploymentFormValues,
   errors: FormikErrors<DeploymentFormValues>,
 ): string[] =>
@@ -22,10 +22,10 @@ export const listInvalidFields = (
     ...channels.flatMap(({index}, listIndex) => {
       const {threshold, delay} = getChannelErrors(errors, listIndex);
       return [
-        threshold && `channel ${index} altitude`,
-        delay && `channel ${index} delay`,
+        threshold && `Channel ${index} altitude: ${threshold}`,
+        delay && `Channel ${index} delay: ${delay}`,
       ];
     }),
-    errors.abortTilt && 'abort tilt',
-    errors.abortWindow && 'abort window',
+    errors.abortTilt && `Abort tilt: ${errors.abortTilt}`,
+    errors.abortWindow && `Abort window: ${errors.abortWindow}`,
   ]);

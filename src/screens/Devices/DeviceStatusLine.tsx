@@ -7,9 +7,14 @@ import type {Device} from '../../domain/devices/device';
 import {formatVoltage} from '../../domain/format';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {SPACING} from '../../theme';
-import {ConnectionPill} from '../shared/devices/ConnectionPill';
+import {CONNECTION_PILLS} from '../shared/devices/ConnectionPill';
 import {ArmedStatusPill} from '../shared/flightComputer/ArmedStatusPill';
 import {selectDeviceContact} from './selectDeviceContact';
+
+const CONTACT_PILLS = {
+  ...CONNECTION_PILLS,
+  radio: {tone: 'good', icon: 'access-point', label: 'Via ground station'},
+} as const;
 
 const FIRMWARE_PILLS = {
   available: {tone: 'info', icon: 'update', label: 'Update available'},
@@ -49,32 +54,22 @@ const BatteryVoltage = ({
 };
 
 export const DeviceStatusLine = ({device}: {device: Device}) => {
-  const {path, batteryV, lastSeenText} = useAppSelector(
+  const {status, batteryV, lastSeenText} = useAppSelector(
     state => selectDeviceContact(state, device),
     shallowEqual,
   );
   const firmwareNotice = useAppSelector(state =>
     selectFirmwareNotice(state, device.id),
   );
+  const pill = CONTACT_PILLS[status];
 
   return (
     <View style={styles.line}>
-      {path === 'bluetooth' && <ConnectionPill deviceId={device.id} />}
-      {path === 'radio' && (
-        <StatusPill
-          tone="good"
-          icon="access-point"
-          label="Via ground station"
-        />
-      )}
-      {path === 'none' && (
-        <StatusPill
-          tone="unknown"
-          icon="bluetooth-off"
-          label={lastSeenText}
-          announcement={`${device.name} is not connected`}
-        />
-      )}
+      <StatusPill
+        {...pill}
+        label={status === 'disconnected' ? lastSeenText : pill.label}
+        announcement={`${device.name}, ${pill.label}`}
+      />
       {batteryV !== null && (
         <BatteryVoltage device={device} batteryV={batteryV} />
       )}

@@ -24,7 +24,7 @@ const ACTION_TEXTS = {
   forget: {
     verb: 'Forget',
     message:
-      'Its downloaded flights and its last known position stay on this phone.',
+      'Downloaded flights and last known positions stay on this phone. Scan adds it again.',
   },
 };
 

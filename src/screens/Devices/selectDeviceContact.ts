@@ -14,8 +14,8 @@ import {formatAge} from '../../domain/format';
 import {getLinkState} from '../../domain/tracking/radioLink';
 
 interface DeviceContact {
-  /** How the phone currently hears the device. */
-  path: 'bluetooth' | 'radio' | 'none';
+  /** The Bluetooth state, or `radio` for a tracker heard only through a ground station. */
+  status: ReturnType<typeof selectConnectionState> | 'radio';
   /** Null unless it was reported recently. */
   batteryV: number | null;
   lastSeenText: string;
@@ -26,12 +26,13 @@ export const selectDeviceContact = (
   device: Device,
 ): DeviceContact => {
   const nowMs = selectDisplayTimeMs(state);
-  if (selectConnectionState(state, device.id) !== 'disconnected') {
+  const connectionState = selectConnectionState(state, device.id);
+  if (connectionState !== 'disconnected') {
     const status = selectDeviceStatus(state, device.id);
     const isFresh =
       status !== null && nowMs - status.receivedAtMs <= STATUS_STALE_AFTER_MS;
     return {
-      path: 'bluetooth',
+      status: connectionState,
       batteryV: isFresh ? status.batteryV : null,
       lastSeenText: '',
     };
@@ -41,7 +42,7 @@ export const selectDeviceContact = (
     device.kind === 'tracker' ? selectTracker(state, device.serial) : null;
   if (tracker && getLinkState(tracker.link, nowMs) === 'connected') {
     return {
-      path: 'radio',
+      status: 'radio',
       batteryV: tracker.lastPacket.batteryV,
       lastSeenText: '',
     };
@@ -52,7 +53,7 @@ export const selectDeviceContact = (
     tracker?.link ? nowMs - tracker.link.lastHeardAtMs : Infinity,
   );
   return {
-    path: 'none',
+    status: 'disconnected',
     batteryV: null,
     lastSeenText: `Seen ${formatAge(ageMs)}`,
   };

@@ -50,7 +50,7 @@ const describeResult = (
 ): FirmwareStateDescription => {
   const title = 'Power-cycle the device once.';
   if (reportedBuild === null) {
-    const message = `${name} verified the update. Build ${toBuild} is confirmed when it reconnects.`;
+    const message = `${name} verified the update. Switch it off and on, and build ${toBuild} is confirmed when it reconnects.`;
     return {tone: 'good', status: 'Verified', title, message};
   }
   if (reportedBuild === toBuild) {

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import {Fragment} from 'react';
 import {ButtonRow, Hero, PillButton, ScreenLayout} from '../../components';
 import {selectIsConnected} from '../../core/devices/devices.selectors';
 import {selectDeploymentConfig} from '../../core/flightComputer/deployment.selectors';
@@ -10,10 +11,12 @@ import {useAppDispatch, useAppSelector, useUnits} from '../../hooks/storeHooks';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useServices} from '../../hooks/useServices';
 import type {ScreenProps} from '../../navigation/routes';
-import {CheckList} from '../shared/readiness/CheckList';
+import {BatteryTypePrompt} from '../shared/devices/BatteryTypePrompt';
+import {UpdateChangesCard} from '../shared/flightComputer/UpdateChangesCard';
 import {useLaunchReadiness} from '../shared/readiness/useLaunchReadiness';
 import {VerdictGauge} from '../shared/readiness/VerdictGauge';
 import {SpeechEngineNotice} from '../shared/voice/SpeechEngineNotice';
+import {CheckList} from './CheckList';
 import {RocketDevicesCard} from './RocketDevicesCard';
 import {SettingsComparisonCard} from './SettingsComparisonCard';
 
@@ -45,6 +48,7 @@ export const GoForLaunchScreen = ({
     state => selectComparedComputers(state, deviceId),
     isEqual,
   );
+  const tickedDevices = devices.filter(({isInRocket}) => isInRocket);
   useKeepAwake();
 
   const setIsInRocket = (changedId: string, isInRocket: boolean) => {
@@ -61,10 +65,7 @@ export const GoForLaunchScreen = ({
   return (
     <ScreenLayout
       title="Go for launch"
-      subtitle={devices
-        .filter(({isInRocket}) => isInRocket)
-        .map(({name}) => name)
-        .join(' · ')}
+      subtitle={tickedDevices.map(({name}) => name).join(' · ')}
       footer={
         <ButtonRow>
           <PillButton
@@ -80,6 +81,12 @@ export const GoForLaunchScreen = ({
         <SpeechEngineNotice />
         <CheckList readiness={readiness} />
       </Hero>
+      {tickedDevices.map(({id}) => (
+        <Fragment key={id}>
+          <UpdateChangesCard deviceId={id} />
+          <BatteryTypePrompt deviceId={id} />
+        </Fragment>
+      ))}
       <RocketDevicesCard devices={devices} onChange={setIsInRocket} />
       {computers.length > 1 && (
         <SettingsComparisonCard computers={computers} units={units} />

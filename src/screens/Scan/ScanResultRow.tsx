@@ -22,6 +22,15 @@ interface Props {
   onOpen: (device: Device) => void;
 }
 
+const STATUS_PILLS = {
+  connected: {tone: 'good', icon: 'check-circle', label: 'Connected'},
+  connecting: {tone: 'caution', icon: 'bluetooth-audio', label: 'Connecting'},
+  failed: {tone: 'danger', icon: 'alert-circle', label: 'Failed. Tap to retry'},
+  outOfRange: {tone: 'unknown', icon: 'bluetooth-off', label: 'Out of range'},
+  unsaved: {tone: 'info', icon: 'plus-circle-outline', label: 'Tap to add'},
+  saved: {tone: 'info', icon: 'star', label: 'Yours. Tap to connect'},
+} as const;
+
 const getSignalIcon = (rssiDbm: number): IconName => {
   if (rssiDbm >= -65) {
     return 'signal-cellular-3';
@@ -59,53 +68,23 @@ export const ScanResultRow = ({result, onOpen}: Props) => {
     setIsConnecting(false);
   };
 
-  const renderStatus = () => {
+  const getStatus = (): keyof typeof STATUS_PILLS => {
     if (connectedDevice) {
-      return (
-        <StatusPill plain tone="good" icon="check-circle" label="Connected" />
-      );
+      return 'connected';
     }
     if (isConnecting) {
-      return (
-        <StatusPill
-          plain
-          tone="caution"
-          icon="bluetooth-audio"
-          label="Connecting"
-        />
-      );
+      return 'connecting';
     }
     if (failureMessage !== null) {
-      return (
-        <StatusPill
-          plain
-          tone="danger"
-          icon="alert-circle"
-          label="Failed. Tap to retry"
-        />
-      );
+      return 'failed';
     }
     if (!result.isAdvertising) {
-      return (
-        <StatusPill
-          plain
-          tone="unknown"
-          icon="bluetooth-off"
-          label="Out of range"
-        />
-      );
+      return 'outOfRange';
     }
-    return result.savedDeviceId === null ? (
-      <StatusPill
-        plain
-        tone="info"
-        icon="plus-circle-outline"
-        label="Tap to add"
-      />
-    ) : (
-      <StatusPill plain tone="info" icon="star" label="Yours. Tap to connect" />
-    );
+    return result.savedDeviceId === null ? 'unsaved' : 'saved';
   };
+  const status = getStatus();
+  const pill = STATUS_PILLS[status];
 
   const shownDevice = connectedDevice ?? result;
   return (
@@ -123,7 +102,12 @@ export const ScanResultRow = ({result, onOpen}: Props) => {
       onPress={() =>
         connectedDevice ? onOpen(connectedDevice) : void connectDevice()
       }>
-      <View style={styles.status}>{renderStatus()}</View>
+      <StatusPill
+        {...pill}
+        plain
+        announcement={`${shownDevice.name}, ${pill.label}`}
+        isSilent={status === 'outOfRange' || status === 'unsaved'}
+      />
       {failureMessage !== null && !connectedDevice && (
         <AppText variant="caption" color="danger">
           {failureMessage}
@@ -135,5 +119,4 @@ export const ScanResultRow = ({result, onOpen}: Props) => {
 
 const styles = StyleSheet.create({
   signal: {alignItems: 'center', minWidth: 60},
-  status: {flexDirection: 'row'},
 });

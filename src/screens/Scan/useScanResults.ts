@@ -19,22 +19,25 @@ export const useScanResults = (): {
   const [scan, setScan] = useState({results: [] as ScanResult[], elapsedMs: 0});
 
   useEffect(() => {
-    const sightings = new Map<string, NearbyDevice & {heardAtMs: number}>();
-    const recordSighting = (device: NearbyDevice) =>
-      sightings.set(device.bluetoothId, {
+    const advertisements = new Map<
+      string,
+      NearbyDevice & {heardAtMs: number}
+    >();
+    const recordAdvertisement = (device: NearbyDevice) =>
+      advertisements.set(device.bluetoothId, {
         ...device,
         heardAtMs: clock.getMonotonicMs(),
       });
     const publishResults = () => {
       selectConnectedDevices(store.getState()).forEach(device =>
-        recordSighting({
+        recordAdvertisement({
           ...device,
           rssiDbm: device.lastRssi,
           savedDeviceId: device.id,
         }),
       );
       const nowMs = clock.getMonotonicMs();
-      const currentResults = [...sightings.values()].map(
+      const currentResults = [...advertisements.values()].map(
         ({heardAtMs, ...device}) => ({
           ...device,
           isAdvertising: nowMs - heardAtMs < ADVERTISEMENT_TIMEOUT_MS,
@@ -45,7 +48,7 @@ export const useScanResults = (): {
         elapsedMs: elapsedMs + REFRESH_INTERVAL_MS,
       }));
     };
-    const stopScan = scanner.watchNearbyDevices(recordSighting);
+    const stopScan = scanner.watchNearbyDevices(recordAdvertisement);
     const interval = setInterval(publishResults, REFRESH_INTERVAL_MS);
     return () => {
       stopScan();

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
@@ -9,16 +9,13 @@ import {
   StateMessage,
   SwitchRow,
 } from '../../components';
-import {selectIsConnected} from '../../core/devices/devices.selectors';
-import {selectTrackerOptions} from '../../core/radio/radio.selectors';
 import type {Device} from '../../domain/devices/device';
 import type {TrackerOptions} from '../../domain/radio/trackerOptions';
-import {useAppSelector} from '../../hooks/storeHooks';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useServices} from '../../hooks/useServices';
 import {SPACING} from '../../theme';
-import {getUserMessage} from '../../utils/errors';
 import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
+import {useTrackerOptions} from './useTrackerOptions';
 
 type OptionName = keyof TrackerOptions;
 
@@ -50,36 +47,6 @@ const OPTIONS: {
       'Sends a practice flight to try the pointer, map and voice. It is labelled Simulated and never replaces the real last known position.',
   },
 ];
-
-/** Reads the options whenever the tracker is connected and they are unknown. */
-const useTrackerOptions = (deviceId: string) => {
-  const {optionsEditor} = useServices().radio;
-  const isConnected = useAppSelector(state =>
-    selectIsConnected(state, deviceId),
-  );
-  const options = useAppSelector(state =>
-    selectTrackerOptions(state, deviceId),
-  );
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const shouldRead = isConnected && options === null && failureMessage === null;
-
-  useEffect(() => {
-    if (shouldRead) {
-      optionsEditor
-        .readOptions(deviceId)
-        .catch((error: unknown) =>
-          setFailureMessage(getUserMessage(error, 'Try again.')),
-        );
-    }
-  }, [deviceId, optionsEditor, shouldRead]);
-
-  return {
-    isConnected,
-    options,
-    failureMessage,
-    retryRead: () => setFailureMessage(null),
-  };
-};
 
 export const OptionCards = ({tracker}: {tracker: Device}) => {
   const {optionsEditor} = useServices().radio;

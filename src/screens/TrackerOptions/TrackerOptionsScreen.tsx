@@ -1,6 +1,7 @@
 import {Card, ScreenLayout, StateMessage} from '../../components';
 import type {ScreenProps} from '../../navigation/routes';
-import {RadioDeviceScreen} from '../shared/radio/RadioDeviceScreen';
+import {formatDeviceTitle} from '../shared/devices/formatDeviceTitle';
+import {SavedDeviceGate} from '../shared/devices/SavedDeviceGate';
 import {OptionCards} from './OptionCards';
 
 const TITLE = 'Tracker options';
@@ -8,9 +9,9 @@ const TITLE = 'Tracker options';
 export const TrackerOptionsScreen = ({
   route,
 }: ScreenProps<'TrackerOptions'>) => (
-  <RadioDeviceScreen title={TITLE} deviceId={route.params.deviceId}>
+  <SavedDeviceGate title={TITLE} deviceId={route.params.deviceId}>
     {device => (
-      <ScreenLayout title={TITLE} subtitle={device.name}>
+      <ScreenLayout title={TITLE} subtitle={formatDeviceTitle(device)}>
         {device.kind === 'tracker' && device.generation === 'original' ? (
           <OptionCards tracker={device} />
         ) : (
@@ -24,5 +25,5 @@ export const TrackerOptionsScreen = ({
         )}
       </ScreenLayout>
     )}
-  </RadioDeviceScreen>
+  </SavedDeviceGate>
 );

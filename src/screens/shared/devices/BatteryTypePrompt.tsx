@@ -2,23 +2,35 @@ import {AppText, Card} from '../../../components';
 import {
   selectDevice,
   selectDeviceStatus,
+  selectIsConnected,
 } from '../../../core/devices/devices.selectors';
+import type {RootState} from '../../../core/rootReducer';
+import {selectTracker} from '../../../core/tracking/tracking.selectors';
 import {resolveBatteryType} from '../../../domain/devices/battery';
+import type {Device} from '../../../domain/devices/device';
 import {formatVoltage} from '../../../domain/format';
 import {useAppSelector} from '../../../hooks/storeHooks';
 import {BatteryTypeOptions} from './BatteryTypeOptions';
 
-interface Props {
-  deviceId: string;
-  /** Overrides the voltage of the device's status, for a tracker heard by radio. */
-  batteryV?: number | null;
-}
+/** A tracker without a Bluetooth connection reports its voltage by radio. */
+const selectBatteryV = (
+  state: RootState,
+  {id, kind, serial}: Device,
+): number | null => {
+  const tracker =
+    kind === 'tracker' && !selectIsConnected(state, id)
+      ? selectTracker(state, serial)
+      : null;
+  return (
+    (tracker?.lastPacket ?? selectDeviceStatus(state, id))?.batteryV ?? null
+  );
+};
 
 /** Asks which battery a device has, while its voltage alone cannot tell. */
-export const BatteryTypePrompt = ({deviceId, batteryV}: Props) => {
+export const BatteryTypePrompt = ({deviceId}: {deviceId: string}) => {
   const device = useAppSelector(state => selectDevice(state, deviceId));
   const voltageV = useAppSelector(
-    state => batteryV ?? selectDeviceStatus(state, deviceId)?.batteryV ?? null,
+    state => device && selectBatteryV(state, device),
   );
   if (
     device === null ||

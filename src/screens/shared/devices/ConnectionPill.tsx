@@ -2,7 +2,7 @@ import {StatusPill} from '../../../components';
 import {selectConnectionState} from '../../../core/devices/devices.selectors';
 import {useAppSelector} from '../../../hooks/storeHooks';
 
-const PILLS = {
+export const CONNECTION_PILLS = {
   connected: {tone: 'good', icon: 'bluetooth-connect', label: 'Connected'},
   connecting: {tone: 'caution', icon: 'bluetooth-audio', label: 'Connecting'},
   disconnected: {
@@ -16,5 +16,5 @@ export const ConnectionPill = ({deviceId}: {deviceId: string}) => {
   const connectionState = useAppSelector(state =>
     selectConnectionState(state, deviceId),
   );
-  return <StatusPill {...PILLS[connectionState]} />;
+  return <StatusPill {...CONNECTION_PILLS[connectionState]} />;
 };

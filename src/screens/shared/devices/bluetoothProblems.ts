@@ -30,7 +30,7 @@ export const BLUETOOTH_PROBLEMS: Record<BluetoothProblem, ProblemDescription> =
       icon: 'map-marker-off-outline',
       title: 'Location is off',
       message:
-        'This version of Android finds Bluetooth devices only while Location is on. Your position never leaves this phone.',
+        'This version of Android finds Bluetooth devices only while Location is on.',
       remedy: {label: 'Turn on Location', page: 'location'},
     },
     unsupported: {

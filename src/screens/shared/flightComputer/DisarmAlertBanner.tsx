@@ -17,10 +17,16 @@ import {
 import {formatChannelList} from '../../../domain/flightComputer/formatChannelList';
 import {useAppSelector} from '../../../hooks/storeHooks';
 import {useServices} from '../../../hooks/useServices';
-import {createThemedStyles, MAX_COLUMN_WIDTH, SPACING} from '../../../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  MAX_COLUMN_WIDTH,
+  SPACING,
+} from '../../../theme';
 import {SwitchOffDialog} from './SwitchOffDialog';
 
-const MAX_HEIGHT_FRACTION = 0.4;
+/** Keeps the banner and a screen's footer below the center, which belongs to the tap zone. */
+const MAX_HEIGHT_FRACTION = 0.3;
 
 const describeAlert = ({
   kind,
@@ -49,10 +55,16 @@ const DisarmAlert = ({alert}: {alert: ArmingAlert}) => {
       <View accessible role="alert" style={styles.message}>
         <Icon name="alert-octagon" size={28} color="onDangerFill" />
         <View style={styles.text}>
-          <AppText variant="heading" color="onDangerFill">
+          <AppText
+            variant="heading"
+            color="onDangerFill"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {title}
           </AppText>
-          <AppText variant="caption" color="onDangerFill">
+          <AppText
+            variant="caption"
+            color="onDangerFill"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {describeAlert(alert)}
           </AppText>
         </View>

@@ -1,5 +1,5 @@
 import {ConfirmDialog} from '../../../components';
-import {useDoubleTapGuard} from './useDoubleTapGuard';
+import {useDoubleTapGuard} from '../../../hooks/useDoubleTapGuard';
 
 interface SwitchOffDialogProps {
   deviceName: string;

@@ -28,8 +28,8 @@ export const UpdateChangesCard = ({deviceId}: {deviceId: string}) => {
         <StatusPill tone="danger" icon="alert-circle" label="No go" />
       }>
       <AppText color="textSecondary">
-        These deployment settings differ from before the firmware update. Check
-        them before you fly.
+        The firmware update changed these deployment settings. Check them before
+        you fly.
       </AppText>
       <ConfigDifferenceList
         differences={diffDeploymentConfigs(before, after, units)}

@@ -8,7 +8,7 @@ interface TapZoneProps {
 }
 
 /**
- * Grows to cover the center of any screen. It is no accessibility element,
+ * Grows to cover the center of any screen. It is not an accessibility element,
  * because one would hide the readings inside it from a screen reader.
  */
 export const TapZone = ({onPress, children}: TapZoneProps) => (

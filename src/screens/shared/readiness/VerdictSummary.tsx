@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {AppText, Touchable} from '../../../components';
 import type {LaunchReadiness} from '../../../domain/readiness/evaluateLaunchReadiness';
 import {joinSentences} from '../../../domain/voice/phrases';
+import {useAppSelector} from '../../../hooks/storeHooks';
 import {MIN_TOUCH_SIZE} from '../../../theme';
 import {VERDICT_STYLES} from './readinessStyles';
 
@@ -18,28 +19,28 @@ export const VerdictSummary = ({
   notice,
   onPress,
 }: Props) => {
+  const isVoiceOn = useAppSelector(state => state.settings.voiceOn);
   const hasWarning = verdict === 'go' && problems.length > 0;
   const text =
     notice ??
     joinSentences(
       problems.length > 0
         ? problems.slice(0, 1)
-        : ['Ready', ...missingKinds.map(kind => `${kind} checked`)],
+        : ['Ready to launch', ...missingKinds.map(kind => `${kind} checked`)],
     );
   return (
     <Touchable
       aria-label={`Go for launch checks. ${text}`}
       onPress={onPress}
       style={styles.summary}>
+      <AppText
+        variant="label"
+        align="center"
+        color={notice || hasWarning ? 'caution' : VERDICT_STYLES[verdict].tone}>
+        {text}
+      </AppText>
       <AppText variant="caption" color="textSecondary" align="center">
-        <AppText
-          variant="label"
-          color={
-            notice || hasWarning ? 'caution' : VERDICT_STYLES[verdict].tone
-          }>
-          {text}
-        </AppText>{' '}
-        Tap for all checks.
+        {isVoiceOn ? 'Tap to hear all checks' : 'Tap to see all checks'}
       </AppText>
     </Touchable>
   );
@@ -49,6 +50,6 @@ const styles = StyleSheet.create({
   summary: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    marginVertical: -8,
+    marginVertical: -6,
   },
 });

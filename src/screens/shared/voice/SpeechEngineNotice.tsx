@@ -11,7 +11,7 @@ export const SpeechEngineNotice = () => {
         tone="caution"
         icon="volume-off"
         title="This phone cannot speak"
-        message="It has no working speech engine. Install or enable one under Text-to-speech in the phone's settings."
+        message="It has no working speech engine. Install or enable one under Text-to-speech in the phone’s settings."
       />
     )
   );
