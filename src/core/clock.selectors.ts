@@ -1,6 +1,6 @@
 import type {RootState} from './rootReducer';
 
-/** Longer than every freshness limit. */
+/** Longer than every freshness limit plus the lag of the store's time in the background. */
 const BACKGROUND_AGE_OFFSET_MS = 6000;
 
 /**

@@ -23,8 +23,13 @@ export const createServices = (adapters: PlatformAdapters) => {
   const {store, startListening, saveState, rehydration, closeStore} =
     createAppStore(adapters);
   const clock = new MonotonicClock(adapters.systemClock);
-  const ticker = new ClockTicker(store, clock, appLifecycle);
   const connections = new ConnectionManager(deviceLink, store, clock);
+  const ticker = new ClockTicker(
+    store,
+    clock,
+    appLifecycle,
+    connections.messages,
+  );
   const context: ServiceContext = {
     adapters,
     store,

@@ -72,13 +72,36 @@ describe('channel states', () => {
     expect(getChannelStates()).toEqual(ALL_UNKNOWN);
   });
 
-  it('is unknown in the frame that the phone shows on returning from the background', async () => {
+  it.each([1000, 60_000])(
+    'is unknown in the frame that the phone shows after %i ms in the background',
+    async durationMs => {
+      const {harness, getChannelStates} = await launchFlightComputer({
+        armedIndexes: [1],
+      });
+      harness.phone.isForeground.setValue(false);
+      await harness.advanceTime(durationMs);
+      expect(getChannelStates()).toEqual(ALL_UNKNOWN);
+    },
+  );
+
+  it('stays unknown while every sample arrives 5 s late', async () => {
+    const {harness, computer, getChannelStates} = await launchFlightComputer({
+      armedIndexes: [1],
+    });
+    const sendMessage = computer.sendMessage.bind(computer);
+    computer.sendMessage = message =>
+      void setTimeout(() => sendMessage(message), 5000);
+    await harness.advanceTime(60_000);
+    expect(getChannelStates()).toEqual(ALL_UNKNOWN);
+  });
+
+  it("is live again after the phone's clock jumps forward", async () => {
     const {harness, getChannelStates} = await launchFlightComputer({
       armedIndexes: [1],
     });
-    harness.phone.isForeground.setValue(false);
-    await harness.advanceTime(1000);
-    expect(getChannelStates()).toEqual(ALL_UNKNOWN);
+    harness.phone.clock.wallClockErrorMs += 3_600_000;
+    await harness.advanceTime(11_000);
+    expect(getChannelStates()[0]).toBe('armed');
   });
 
   it('counts a sleep during which no timer ran', async () => {

@@ -6,8 +6,8 @@ import {deviceForgotten} from './devices.slice';
 export type ConnectionState = 'disconnected' | 'connecting' | 'connected';
 
 export interface ReceivedStatus extends DeviceStatus {
-  /** Monotonic time. */
-  receivedAtMs: number;
+  /** Monotonic time: arrival minus delivery delay. */
+  sentAtMs: number;
 }
 
 interface ConnectionsState {

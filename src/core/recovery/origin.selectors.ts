@@ -18,7 +18,7 @@ import {
 import type {RootState} from '../rootReducer';
 import type {ReceivedPhonePosition} from './phone.slice';
 
-// `nowMs` defaults to the display time, which stands still in the background:
+// `nowMs` defaults to the display time, which runs ahead in the background:
 // a service passes `clock.getMonotonicMs()`.
 
 export const selectPhonePosition = (
@@ -37,7 +37,7 @@ export const selectCurrentStationFix = (
   nowMs = selectDisplayTimeMs(state),
 ): GroundStationFix | null => {
   const status = selectDeviceStatus(state, deviceId);
-  return status && getCurrentStationFix(status, nowMs - status.receivedAtMs);
+  return status && getCurrentStationFix(status, nowMs - status.sentAtMs);
 };
 
 /** Returns a new flat object; compare it with `shallowEqual`. */

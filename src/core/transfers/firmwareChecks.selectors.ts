@@ -54,14 +54,12 @@ const selectBatteryCheck: CheckSelector = (state, {id}, nowMs) => {
     status === null ||
     status.batteryV === null ||
     !selectIsConnected(state, id) ||
-    nowMs - status.receivedAtMs > STATUS_STALE_AFTER_MS
+    nowMs - status.sentAtMs > STATUS_STALE_AFTER_MS
   ) {
     const detail = 'The battery voltage is not known.';
     return {label, result: 'unknown', detail};
   }
-  // Rounding down keeps 3.699 V from being shown as a sufficient 3.70 V.
-  const shownV = Math.floor(Math.round(status.batteryV * 1000) / 10) / 100;
-  const {text} = formatVoltage(shownV);
+  const {text} = formatVoltage(status.batteryV);
   return status.batteryV >= MIN_UPDATE_BATTERY_V
     ? {label, result: 'passed', detail: text}
     : {

@@ -1,3 +1,5 @@
+import floor from 'lodash/floor';
+import round from 'lodash/round';
 import {type GeoPoint, normalizeDegrees} from '../geo';
 import type {UnitSystem} from '../settings';
 import {formatNumber, MISSING_VALUE} from './numbers';
@@ -101,8 +103,9 @@ export const formatPressure = (
       : formatQuantity(valuePa / PASCALS_PER_INCH_OF_MERCURY, 'inHg', 2),
   );
 
+/** Rounds down, so that 3.699 V is not shown as a sufficient 3.70 V. */
 export const formatVoltage = (voltageV: number | null): Quantity =>
-  formatQuantity(voltageV, 'V', 2);
+  formatQuantity(voltageV && floor(round(voltageV, 3), 2), 'V', 2);
 
 export const formatAngle = (
   angleDeg: number | null,

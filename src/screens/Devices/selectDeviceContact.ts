@@ -30,7 +30,7 @@ export const selectDeviceContact = (
   if (connectionState !== 'disconnected') {
     const status = selectDeviceStatus(state, device.id);
     const isFresh =
-      status !== null && nowMs - status.receivedAtMs <= STATUS_STALE_AFTER_MS;
+      status !== null && nowMs - status.sentAtMs <= STATUS_STALE_AFTER_MS;
     return {
       status: connectionState,
       batteryV: isFresh ? status.batteryV : null,

@@ -19,7 +19,7 @@ export const GroundStationCard = ({deviceId}: {deviceId: string}) => {
   const nowMs = useAppSelector(selectDisplayTimeMs);
   const status = useAppSelector(state => selectDeviceStatus(state, deviceId));
   const channel = useAppSelector(state => selectTunedChannel(state, deviceId));
-  const statusAgeMs = status ? nowMs - status.receivedAtMs : 0;
+  const statusAgeMs = status ? nowMs - status.sentAtMs : 0;
   const ageMs = statusAgeMs > STATUS_STALE_AFTER_MS ? statusAgeMs : null;
   // The fix as the station last reported it; `ageMs` marks an old report.
   const fix = status && getCurrentStationFix(status, 0);

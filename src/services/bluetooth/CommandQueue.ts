@@ -16,7 +16,7 @@ import {
 import type {FrameWriter} from './FrameWriter';
 
 export const ACK_TIMEOUT_MS = 2000;
-export const MAX_RETRY_COUNT = 3;
+const MAX_RETRY_COUNT = 3;
 
 interface PendingCommand {
   /** Called for each attempt, so that a retry of setClock reads the clock again. */

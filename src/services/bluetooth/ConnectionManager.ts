@@ -17,12 +17,14 @@ import type {MonotonicClock} from '../time/MonotonicClock';
 import {DisconnectedError} from './commandErrors';
 import {DeviceChannel} from './DeviceChannel';
 import {readIdentity} from './readIdentity';
+import {StatusTimeEstimator} from './StatusTimeEstimator';
 
 /** An identified device. A reconnect creates a new one. */
 export interface DeviceConnection {
   deviceId: string;
   identity: DeviceIdentity;
   channel: DeviceChannel;
+  statusTimes: StatusTimeEstimator;
 }
 
 export interface ReceivedMessage {
@@ -136,7 +138,12 @@ export class ConnectionManager {
       if (!channel.isOpen) {
         throw new DisconnectedError();
       }
-      const connection = {deviceId: getDeviceId(identity), identity, channel};
+      const connection = {
+        deviceId: getDeviceId(identity),
+        identity,
+        channel,
+        statusTimes: new StatusTimeEstimator(this.clock),
+      };
       this.registerConnection(connection, target);
       earlyMessages.forEach(early => this.routeMessage({connection, ...early}));
       return connection;
@@ -209,7 +216,11 @@ export class ConnectionManager {
       return;
     }
     if (message.type === 'config' && message.section === 'status') {
-      const status = {...message.value, receivedAtMs};
+      const sentAtMs = connection.statusTimes.estimateSendTime(
+        message.value.gpsTimeMs,
+        receivedAtMs,
+      );
+      const status = {...message.value, sentAtMs};
       this.store.dispatch(statusReceived({deviceId, status}));
     }
     this.messages.emit(received);

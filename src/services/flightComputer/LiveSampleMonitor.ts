@@ -10,7 +10,7 @@ import {
   SAMPLE_FRESHNESS_MS,
   type TimedSample,
 } from '../../domain/flightComputer/liveSample';
-import {SampleTimeEstimator} from '../../domain/flightComputer/SampleTimeEstimator';
+import {SampleTimeEstimator} from '../../domain/devices/SampleTimeEstimator';
 import {Emitter, type Unsubscribe} from '../../utils/Emitter';
 import type {
   DeviceConnection,
@@ -96,7 +96,9 @@ export class LiveSampleMonitor implements Startable {
     let stream = this.streamsByDeviceId.get(deviceId);
     if (stream === undefined) {
       stream = {
-        estimator: new SampleTimeEstimator(),
+        estimator: new SampleTimeEstimator(
+          () => this.context.clock.totalJumpMs,
+        ),
         latestSampledAtMs: -Infinity,
         expiryTimeout: null,
       };

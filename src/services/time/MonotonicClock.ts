@@ -10,13 +10,16 @@ const MIN_SLEEP_MS = 100;
  * setting it back changes nothing. It starts at the wall time of the launch.
  */
 export class MonotonicClock {
-  private uptimeOffsetMs: number;
+  /** The sum of the advances added to uptime. Sleep and a wall clock set forward look alike. */
+  totalJumpMs = 0;
+
+  private readonly launchOffsetMs: number;
   private wallClockLeadMs: number;
 
   constructor(private readonly systemClock: SystemClock) {
     this.wallClockLeadMs =
       systemClock.getWallTimeMs() - systemClock.getUptimeMs();
-    this.uptimeOffsetMs = this.wallClockLeadMs;
+    this.launchOffsetMs = this.wallClockLeadMs;
   }
 
   getMonotonicMs(): number {
@@ -24,10 +27,10 @@ export class MonotonicClock {
     const leadMs = this.systemClock.getWallTimeMs() - uptimeMs;
     const leadChangeMs = leadMs - this.wallClockLeadMs;
     if (Math.abs(leadChangeMs) >= MIN_SLEEP_MS) {
-      this.uptimeOffsetMs += Math.max(leadChangeMs, 0);
+      this.totalJumpMs += Math.max(leadChangeMs, 0);
       this.wallClockLeadMs = leadMs;
     }
-    return Math.round(uptimeMs + this.uptimeOffsetMs);
+    return Math.round(uptimeMs + this.launchOffsetMs + this.totalJumpMs);
   }
 
   /** Unix time, for dates that are stored or shown. */

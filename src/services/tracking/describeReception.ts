@@ -17,9 +17,7 @@ export const describeReception = (
   const status = selectDeviceStatus(state, deviceId);
   const fixAgeMs =
     status?.gpsTimeMs && packet.fixTimeMs
-      ? status.gpsTimeMs +
-        (receivedAtMs - status.receivedAtMs) -
-        packet.fixTimeMs
+      ? status.gpsTimeMs + (receivedAtMs - status.sentAtMs) - packet.fixTimeMs
       : 0;
   return {
     packet,

@@ -1,7 +1,9 @@
 /** A smaller backward step of the uptime is a duplicated notification. */
 const REBOOT_TOLERANCE_MS = 1000;
-const WINDOW_DURATION_MS = 15_000;
+const WINDOW_DURATION_MS = 5000;
 const MAX_STEADY_JITTER_MS = 500;
+/** The tolerance of an uncalibrated RC oscillator. */
+const MAX_DRIFT_RATIO = 0.01;
 
 interface OffsetWindow {
   startUptimeMs: number;
@@ -12,13 +14,19 @@ interface OffsetWindow {
 /**
  * Maps a device's uptime to the phone's monotonic time, for one connection.
  * The smallest offset between the two counts as zero delivery delay. It is
- * raised only after a window of steady offsets, which follows clock drift and
- * phone clock jumps but not a backlog that grows or drains.
+ * raised only after a window of steady offsets, and only as far as clock drift
+ * and jumps of the phone's clock explain, so that a backlog stays a delay.
  */
 export class SampleTimeEstimator {
   private baseOffsetMs = Infinity;
   private lastUptimeMs: number | null = null;
   private window: OffsetWindow | null = null;
+  private settledJumpMs: number;
+
+  /** `getTotalJumpMs` returns the sum of the monotonic clock's forward jumps. */
+  constructor(private readonly getTotalJumpMs: () => number) {
+    this.settledJumpMs = getTotalJumpMs();
+  }
 
   /** Returns when the sample was taken, or null for a duplicated or out-of-order sample. */
   estimateSampleTime(uptimeMs: number, receivedAtMs: number): number | null {
@@ -58,7 +66,16 @@ export class SampleTimeEstimator {
     window.maxOffsetMs = Math.max(window.maxOffsetMs, offsetMs);
     if (uptimeMs - window.startUptimeMs >= WINDOW_DURATION_MS) {
       if (window.maxOffsetMs - window.minOffsetMs <= MAX_STEADY_JITTER_MS) {
-        this.baseOffsetMs = window.minOffsetMs;
+        const totalJumpMs = this.getTotalJumpMs();
+        const maxRiseMs =
+          WINDOW_DURATION_MS * MAX_DRIFT_RATIO +
+          totalJumpMs -
+          this.settledJumpMs;
+        this.baseOffsetMs = Math.min(
+          window.minOffsetMs,
+          this.baseOffsetMs + maxRiseMs,
+        );
+        this.settledJumpMs = totalJumpMs;
       }
       this.window = null;
     }
