@@ -24,6 +24,9 @@ const MAX_MAIN_RATE_MPS = 15;
 /** Terminal velocity grows by a factor of e over twice the atmosphere's scale height. */
 const RATE_SCALE_HEIGHT_M = 17_000;
 
+/** At this vertical speed a coasting rocket is about 20 m below its apogee. */
+const MAX_APOGEE_SPEED_MPS = 20;
+
 const getDescentRateMps = (fix: TrackFix): number => -fix.verticalSpeedMps;
 
 const isSimilarRate = (firstMps: number, secondMps: number): boolean =>
@@ -49,14 +52,17 @@ const isTooFast = (track: Track, fix: TrackFix): boolean => {
  */
 export class FlightCallouts {
   private announcedPhase: FlightPhase;
+  private announcedLiftoffTimeMs: number | undefined;
   private announcedRateMps: number | null = null;
   private isFastDescentAnnounced = false;
   private isLinkLossAnnounced = false;
   /** The descent's fixes, back to the first one that is at least SETTLING_TIME_MS old. */
   private recentFixes: TrackFix[] = [];
 
-  constructor(initialPhase: FlightPhase) {
-    this.announcedPhase = initialPhase;
+  /** A climb is announced as a liftoff, because a liftoff can be what starts the callouts. */
+  constructor({phase, flight}: Track) {
+    this.announcedPhase = phase === 'ascent' ? 'pad' : phase;
+    this.announcedLiftoffTimeMs = flight?.liftoffTimeMs;
   }
 
   /** Call it for each state, whether or not a callout can be spoken. */
@@ -96,7 +102,9 @@ export class FlightCallouts {
   private takePhaseCallout(situation: TrackerSituation): string | null {
     const {track} = situation.tracker;
     const {phase, flight, lastFix} = track;
-    const previousPhase = this.announcedPhase;
+    const isSameFlight = flight?.liftoffTimeMs === this.announcedLiftoffTimeMs;
+    const previousPhase = isSameFlight ? this.announcedPhase : 'pad';
+    this.announcedLiftoffTimeMs = flight?.liftoffTimeMs;
     this.announcedPhase = phase;
     if (phase === previousPhase || flight === null || lastFix === null) {
       return null;
@@ -108,8 +116,16 @@ export class FlightCallouts {
         return null;
       case 'ascent':
         return previousPhase === 'descent' ? 'Climbing again.' : 'Liftoff.';
-      case 'descent':
-        return `Apogee ${spellHeight(track, flight.apogee, situation.units)}.`;
+      case 'descent': {
+        const {apogee} = flight;
+        const height = spellHeight(track, apogee, situation.units);
+        const wasApogeeHeard =
+          previousPhase === 'ascent' &&
+          Math.abs(apogee.verticalSpeedMps) <= MAX_APOGEE_SPEED_MPS;
+        return previousPhase === 'landed'
+          ? 'Descending again.'
+          : `Apogee ${wasApogeeHeard ? '' : 'at least '}${height}.`;
+      }
       case 'landed':
         return joinSentences(['Landed', spellLocation(situation, lastFix)]);
     }

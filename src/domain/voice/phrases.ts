@@ -109,7 +109,7 @@ export const getContactState = ({
   return nowMs - tracker.lastPacketAtMs > LINK_LOST_AFTER_MS ? 'lost' : 'stale';
 };
 
-/** Gives the age of the last position, and the place to walk to. */
+/** Gives the age of the last position, and the distance and bearing to it or to the predicted landing. */
 export const describeOldPosition = (situation: TrackerSituation): string => {
   const {tracker, nowMs} = situation;
   const {lastFix, prediction, phase} = tracker.track;

@@ -17,7 +17,7 @@ export const usePhonePositionWatch = ({
       if (shouldPrompt) {
         void phoneLocator.requestPermissionOnce();
       }
-      return phoneLocator.retainPosition({includesBackground: false});
+      return phoneLocator.retainPosition();
     }, [phoneLocator, shouldPrompt]),
   );
 };

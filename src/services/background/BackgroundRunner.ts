@@ -33,7 +33,6 @@ export class BackgroundRunner implements Startable {
   private readonly droppedAtMsByDeviceId = new Map<string, number>();
   private subscriptions: Unsubscribe[] = [];
   private task: RunningTask | null = null;
-  private releasePosition: Unsubscribe | null = null;
   private isForeground = false;
   private isSwitching = false;
   private isStopped = false;
@@ -109,7 +108,10 @@ export class BackgroundRunner implements Startable {
     } else if (this.isForeground && this.task.usesLocation !== usesLocation) {
       this.switchTask(this.stopTask().then(() => this.startTask(usesLocation)));
     } else {
-      this.setPositionRetained(activity?.type === 'tracking');
+      this.phoneLocator.setBackgroundRetention(
+        this,
+        activity?.type === 'tracking',
+      );
     }
   }
 
@@ -132,7 +134,7 @@ export class BackgroundRunner implements Startable {
     if (this.isStopped) {
       return this.stopTask();
     }
-    // The store's clock does not tick in the background, but ages and deadlines must advance.
+    // The store does not change during a silence in the background, but ages and deadlines must advance.
     const interval = setInterval(() => {
       this.updateTask();
       this.updateNotification();
@@ -144,7 +146,7 @@ export class BackgroundRunner implements Startable {
   private async stopTask(): Promise<void> {
     clearInterval(this.task?.interval);
     this.task = null;
-    this.setPositionRetained(false);
+    this.phoneLocator.setBackgroundRetention(this, false);
     await this.context.adapters.backgroundTask.stop().catch(noop);
   }
 
@@ -174,17 +176,6 @@ export class BackgroundRunner implements Startable {
       this.context.adapters.backgroundTask
         .updateNotification(notification)
         .catch(noop);
-    }
-  }
-
-  private setPositionRetained(isRetained: boolean): void {
-    if (isRetained) {
-      this.releasePosition ??= this.phoneLocator.retainPosition({
-        includesBackground: true,
-      });
-    } else {
-      this.releasePosition?.();
-      this.releasePosition = null;
     }
   }
 }

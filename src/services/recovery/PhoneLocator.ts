@@ -7,14 +7,10 @@ import type {PermissionStatus} from '../../platform/PlatformAdapters';
 import type {Unsubscribe} from '../../utils/Emitter';
 import type {ServiceContext, Startable} from '../ServiceContext';
 
-interface Retention {
-  /** False pauses this retention while the app is in the background. */
-  includesBackground: boolean;
-}
-
 /** Keeps the phone's position in the store while at least one caller retains it. */
 export class PhoneLocator implements Startable {
-  private readonly retentions = new Set<Retention>();
+  private readonly foregroundOwners = new Set<object>();
+  private readonly backgroundOwners = new Set<object>();
   private isForeground = true;
   private isStopped = false;
   private hasPrompted = false;
@@ -44,15 +40,25 @@ export class PhoneLocator implements Startable {
     this.updateWatch();
   }
 
-  /** Never prompts: without the permission, the watch starts once it is granted. */
-  retainPosition({includesBackground}: Retention): Unsubscribe {
-    const retention = {includesBackground};
-    this.retentions.add(retention);
+  /** Pauses in the background. Never prompts: without the permission, the watch starts once it is granted. */
+  retainPosition(): Unsubscribe {
+    const owner = {};
+    this.foregroundOwners.add(owner);
     this.updateWatch();
     return () => {
-      this.retentions.delete(retention);
+      this.foregroundOwners.delete(owner);
       this.updateWatch();
     };
+  }
+
+  /** Retains the position for `owner` in the background too. Repeated calls with one value change nothing. */
+  setBackgroundRetention(owner: object, isRetained: boolean): void {
+    if (isRetained) {
+      this.backgroundOwners.add(owner);
+    } else {
+      this.backgroundOwners.delete(owner);
+    }
+    this.updateWatch();
   }
 
   /** Shows the system prompt at most once per launch. */
@@ -89,9 +95,8 @@ export class PhoneLocator implements Startable {
     const isNeeded =
       !this.isStopped &&
       this.permission === 'granted' &&
-      [...this.retentions].some(
-        ({includesBackground}) => includesBackground || this.isForeground,
-      );
+      (this.backgroundOwners.size > 0 ||
+        (this.isForeground && this.foregroundOwners.size > 0));
     if (isNeeded) {
       this.stopWatchingPosition ??= this.watchPosition();
     } else {

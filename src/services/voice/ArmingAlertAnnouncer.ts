@@ -27,16 +27,17 @@ export class ArmingAlertAnnouncer {
     const nowMs = this.context.clock.getMonotonicMs();
     const isRepeatDue = nowMs - this.lastSpokenAtMs >= REPEAT_INTERVAL_MS;
     const alerts = selectArmingAlerts(state, nowMs);
-    const dueAlerts = alerts.filter(alert => {
-      const isNew = !this.announcedKeys.includes(getAlertKey(alert));
-      return isDisarmAlert(alert)
-        ? isNew || isRepeatDue
-        : isNew && state.settings.voiceOn;
-    });
+    const isNew = (alert: ArmingAlert) =>
+      !this.announcedKeys.includes(getAlertKey(alert));
+    // A new utterance interrupts the previous one, so each includes every Disarm alert.
+    const spokenAlerts = alerts.filter(
+      alert => isDisarmAlert(alert) || (isNew(alert) && state.settings.voiceOn),
+    );
+    const isDue = spokenAlerts.some(alert => isRepeatDue || isNew(alert));
     this.announcedKeys = alerts.map(getAlertKey);
-    if (dueAlerts.length > 0) {
+    if (isDue) {
       this.lastSpokenAtMs = nowMs;
-      void this.speaker.speakText(describeArmingAlerts(dueAlerts), 'alert');
+      void this.speaker.speakText(describeArmingAlerts(spokenAlerts), 'alert');
     }
   }
 }

@@ -7,9 +7,9 @@ import {isAirborne} from '../../domain/flightPhase';
 import {FlightCallouts} from '../../domain/voice/FlightCallouts';
 import {
   describeTracker,
+  getContactState,
   type TrackerSituation,
 } from '../../domain/voice/phrases';
-import type {Unsubscribe} from '../../utils/Emitter';
 import type {PhoneLocator} from '../recovery/PhoneLocator';
 import type {ServiceContext} from '../ServiceContext';
 import type {Speaker, SpeechPriority} from './Speaker';
@@ -18,7 +18,6 @@ import type {Speaker, SpeechPriority} from './Speaker';
 export class FlightAnnouncer {
   private subject: {key: string; callouts: FlightCallouts} | null = null;
   private lastReadoutAtMs = 0;
-  private releasePosition: Unsubscribe | null = null;
 
   constructor(
     private readonly context: ServiceContext,
@@ -30,7 +29,10 @@ export class FlightAnnouncer {
     const {settings, tracks} = this.context.store.getState();
     const situation = this.getSituation();
     const hasConnection = this.context.connections.getConnections().length > 0;
-    this.setPositionRetained(situation !== null && hasConnection);
+    this.phoneLocator.setBackgroundRetention(
+      this,
+      situation !== null && hasConnection,
+    );
     if (situation === null) {
       this.subject = null;
       return;
@@ -61,10 +63,14 @@ export class FlightAnnouncer {
     }
   }
 
-  /** Speaks the readout now when the followed tracker is in the air. Returns whether it is. */
+  /** Speaks the readout now when the followed tracker is heard in the air. Returns whether it is. */
   announceIfAirborne(): boolean {
     const situation = this.getSituation();
-    if (situation === null || !isAirborne(situation.tracker.track.phase)) {
+    if (
+      situation === null ||
+      !isAirborne(situation.tracker.track.phase) ||
+      getContactState(situation) === 'lost'
+    ) {
       return false;
     }
     this.speakAboutTracker(situation, describeTracker(situation), 'request');
@@ -72,7 +78,7 @@ export class FlightAnnouncer {
   }
 
   stop(): void {
-    this.setPositionRetained(false);
+    this.phoneLocator.setBackgroundRetention(this, false);
   }
 
   /** Null while there is nothing to speak about. Data restored from storage is never spoken. */
@@ -99,7 +105,7 @@ export class FlightAnnouncer {
   private getCallouts({tracker, nowMs}: TrackerSituation): FlightCallouts {
     const key = `${tracker.serial}:${tracker.source}`;
     if (this.subject?.key !== key) {
-      this.subject = {key, callouts: new FlightCallouts(tracker.track.phase)};
+      this.subject = {key, callouts: new FlightCallouts(tracker.track)};
       this.lastReadoutAtMs = nowMs;
     }
     return this.subject.callouts;
@@ -112,16 +118,5 @@ export class FlightAnnouncer {
   ): void {
     const prefix = tracker.source === 'simulated' ? 'Simulated. ' : '';
     void this.speaker.speakText(prefix + text, priority);
-  }
-
-  private setPositionRetained(isNeeded: boolean): void {
-    if (isNeeded) {
-      this.releasePosition ??= this.phoneLocator.retainPosition({
-        includesBackground: true,
-      });
-    } else {
-      this.releasePosition?.();
-      this.releasePosition = null;
-    }
   }
 }

@@ -6,7 +6,7 @@ import type {ServiceContext} from '../ServiceContext';
 const PRIORITIES = ['readout', 'request', 'callout', 'alert'] as const;
 export type SpeechPriority = (typeof PRIORITIES)[number];
 
-/** Speaks one text at a time. Nothing is queued: a new text replaces the current one. */
+/** Speaks one text at a time. Nothing is queued: a new text replaces the current one, but only an alert replaces an alert. */
 export class Speaker {
   private currentUtterance: {priority: SpeechPriority} | null = null;
 
@@ -28,6 +28,9 @@ export class Speaker {
 
   /** Never rejects; a failure is reported through the store. */
   async speakText(text: string, priority: SpeechPriority): Promise<void> {
+    if (this.currentPriority === 'alert' && priority !== 'alert') {
+      return;
+    }
     const {speech} = this.context.adapters;
     const isInterrupting = this.currentUtterance !== null;
     const utterance = {priority};

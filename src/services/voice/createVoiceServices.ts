@@ -14,7 +14,7 @@ const POLL_INTERVAL_MS = 500;
 export interface VoiceServices extends Startable {
   /** Speaks the go-for-launch summary when the voice is on. */
   speakReadiness(openDeviceId: string): void;
-  /** Speaks the readout when the voice is on and the followed tracker is in the air. Returns whether it did. */
+  /** Speaks the readout when the voice is on and the followed tracker is heard in the air. Returns whether it did. */
   speakReadoutIfAirborne(): boolean;
   speakSample(): void;
 }
@@ -40,7 +40,9 @@ export const createVoiceServices = (
       subscriptions = [
         startListening({
           predicate: (_action, state, previous) =>
-            previous.settings.voiceOn && !state.settings.voiceOn,
+            previous.settings.voiceOn &&
+            !state.settings.voiceOn &&
+            speaker.currentPriority !== 'alert',
           effect: () => speaker.stopSpeaking(),
         }),
         // A spoken "Go" must not outlive the arming state that it describes.
@@ -59,10 +61,7 @@ export const createVoiceServices = (
       speaker.stopSpeaking();
     },
     speakReadiness: openDeviceId => {
-      if (
-        store.getState().settings.voiceOn &&
-        speaker.currentPriority !== 'alert'
-      ) {
+      if (store.getState().settings.voiceOn) {
         ticker.publishTime();
         const readiness = selectLaunchReadiness(store.getState(), openDeviceId);
         void speaker.speakText(describeReadiness(readiness), 'request');
