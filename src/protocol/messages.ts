@@ -44,7 +44,6 @@ export interface WritableSectionValues {
   trackerOptions: TrackerOptions;
   calibration: AccelerometerCalibration;
 }
-export type WritableSection = keyof WritableSectionValues;
 
 /** A union with one `{section, value}` member per key of `Values`. */
 export type SectionEntry<Values> = {

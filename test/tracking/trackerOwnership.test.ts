@@ -1,4 +1,6 @@
+import {connectFlightComputer} from '../../dev/scenarios/flightComputerSetUp';
 import {getPositionFromSite} from '../../dev/simulator/launchSite';
+import {verdictRequested} from '../../src/core/readiness/rocket.slice';
 import {
   selectFlownTracks,
   selectFollowedSerial,
@@ -56,6 +58,31 @@ describe('two trackers', () => {
 
   it('switch from the first one heard to the one that the user connects', async () => {
     const {harness, second} = await addSecondTracker();
+    await harness.connectDevice(second);
+    expect(selectFollowedSerial(harness.getState())).toBe(77);
+  });
+
+  it('switch to the connected one also when the first one heard has flown', async () => {
+    const {harness, second, flyToLanding} = await addSecondTracker();
+    await flyToLanding();
+    await harness.connectDevice(second);
+    expect(selectFollowedSerial(harness.getState())).toBe(77);
+  });
+
+  it('stay with the first one heard while it is in the air', async () => {
+    const {harness, tracker, second} = await addSecondTracker();
+    harness.simulation.launchRocket({devices: [tracker]});
+    await harness.advanceTime(20_000);
+    await harness.connectDevice(second);
+    expect(selectFollowedSerial(harness.getState())).toBe(tracker.serial);
+  });
+
+  it('switch from a forgotten one to the one that the user connects', async () => {
+    const {harness, tracker, second} = await addSecondTracker();
+    await harness.connectDevice(tracker);
+    await harness.waitForResult(
+      harness.services.connections.forgetDevice(tracker.deviceId),
+    );
     await harness.connectDevice(second);
     expect(selectFollowedSerial(harness.getState())).toBe(77);
   });
@@ -122,6 +149,28 @@ describe('mark as recovered', () => {
     const {flyToLanding, countUnrecovered} = await recoverRocket();
     await flyToLanding();
     expect(countUnrecovered()).toBe(1);
+  });
+
+  it('ends when the user arms a flight computer', async () => {
+    const {harness, countUnrecovered} = await recoverRocket();
+    const {deviceId} = await connectFlightComputer(harness);
+    harness.services.flightComputer.arming.armChannels(deviceId, [1]);
+    expect(countUnrecovered()).toBe(1);
+  });
+
+  it('ends when the user asks for the verdict, so that the next flight is followed with the screen locked', async () => {
+    const {harness, station} = await recoverRocket();
+    harness.services.store.dispatch(verdictRequested(station));
+    await harness.advanceTime(500);
+    expect(harness.phone.backgroundTask.isRunning).toBe(true);
+  });
+
+  it('outlasts a verdict while the tracker is switched off', async () => {
+    const {harness, tracker, station, countUnrecovered} = await recoverRocket();
+    tracker.powerOff();
+    await harness.advanceTime(10_000);
+    harness.services.store.dispatch(verdictRequested(station));
+    expect(countUnrecovered()).toBe(0);
   });
 
   it('ends when the tracker is switched on again later', async () => {

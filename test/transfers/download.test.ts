@@ -41,6 +41,18 @@ describe('flight download', () => {
     expectExactCopies(harness, computer);
   });
 
+  it('is kept when its device is forgotten', async () => {
+    const {harness, computer} = await setUpDownload();
+    await downloadAll(harness);
+
+    await harness.waitForResult(
+      harness.services.connections.forgetDevice(computer.deviceId),
+    );
+    await harness.launchApp();
+
+    expectExactCopies(harness, computer);
+  });
+
   it('starts with a device’s newest flight', async () => {
     const {harness, computer, storage} = await setUpDownload();
     computer.storeFlight(FLIGHT, null);

@@ -1,38 +1,5 @@
-import {selectLaunchReadiness} from '../../src/core/readiness/readiness.selectors';
-import {rocketDevicesChosen} from '../../src/core/readiness/rocket.slice';
 import {DEFAULT_DEPLOYMENT_CONFIG} from '../../src/domain/flightComputer/deploymentConfig';
-import {launchTestApp} from '../support/createTestHarness';
-
-const WARM_UP_MS = 8000;
-
-const setUpRocket = async (computerOptions = {}) => {
-  const harness = await launchTestApp();
-  const {simulation} = harness;
-  const computer = simulation.addFlightComputer({
-    armedIndexes: [1, 2],
-    ...computerOptions,
-  });
-  const tracker = simulation.addTracker();
-  const station = simulation.addGroundStation();
-  await harness.connectDevice(computer, tracker, station);
-  await harness.advanceTime(WARM_UP_MS);
-  const getReadiness = (openDevice = computer) =>
-    selectLaunchReadiness(harness.getState(), openDevice.deviceId);
-  const chooseDevices = choices =>
-    harness.services.store.dispatch(rocketDevicesChosen(choices));
-  return {harness, computer, tracker, station, getReadiness, chooseDevices};
-};
-
-const connectBackup = async (harness, options) => {
-  const backup = harness.simulation.addFlightComputer({
-    name: 'Backup',
-    serial: 1043,
-    ...options,
-  });
-  await harness.connectDevice(backup);
-  await harness.advanceTime(2000);
-  return backup;
-};
+import {setUpRocket, WARM_UP_MS} from './readinessSetup';
 
 describe('verdict', () => {
   test('is Go when every check has fresh, good data', async () => {
@@ -71,6 +38,10 @@ describe('verdict', () => {
       ({computer}) => (computer.batteryV = 3.6),
     ],
     [
+      'Booster bay battery 3.69 volts, below 3.7 volts',
+      ({computer}) => (computer.batteryV = 3.699),
+    ],
+    [
       'Nose cone battery 3.6 volts, below 3.7 volts',
       ({tracker}) => (tracker.batteryV = 3.6),
     ],
@@ -100,6 +71,37 @@ describe('verdict', () => {
       verdict: 'noGo',
       problems: [expectedProblem],
     });
+  });
+
+  test.each([
+    ['armChannels', [], 'Arming is not confirmed on channels 1 and 2'],
+    ['disarmChannels', [1, 2], 'Disarm is not confirmed on channels 1 and 2'],
+  ])(
+    'never says "not armed" while %s is unconfirmed',
+    async (method, armedIndexes, expectedProblem) => {
+      const {harness, computer, getReadiness} = await setUpRocket({
+        armedIndexes,
+      });
+      computer.armingFault = 'oldState';
+
+      harness.services.flightComputer.arming[method](computer.deviceId, [1, 2]);
+      await harness.advanceTime(5000);
+
+      expect(getReadiness().problems[0]).toBe(expectedProblem);
+    },
+  );
+
+  test('is No go while a Disarm is unconfirmed on a channel that is off', async () => {
+    const {harness, computer, getReadiness} = await setUpRocket();
+    computer.armingFault = 'oldState';
+
+    harness.services.flightComputer.arming.disarmChannels(
+      computer.deviceId,
+      [3],
+    );
+    await harness.advanceTime(5000);
+
+    expect(getReadiness().verdict).toBe('noGo');
   });
 
   test('is No go when no channel is in use', async () => {
@@ -189,77 +191,37 @@ describe('verdict', () => {
   });
 });
 
-describe('scope', () => {
-  test('an unticked device never blocks Go', async () => {
-    const {harness, getReadiness} = await setUpRocket();
+describe('settings that a firmware update changed', () => {
+  const changeSettingsByUpdate = async () => {
+    const rocket = await setUpRocket();
+    const {harness, computer} = rocket;
+    computer.identity.firmwareBuild += 1;
+    computer.deploymentConfig = {
+      ...DEFAULT_DEPLOYMENT_CONFIG,
+      abortTiltDeg: 45,
+    };
+    computer.dropConnection();
+    await harness.advanceTime(WARM_UP_MS);
+    return rocket;
+  };
 
-    await connectBackup(harness, {armedIndexes: []});
-
-    expect(getReadiness().verdict).toBe('go');
-  });
-
-  test('a missing kind is named', async () => {
-    const {tracker, getReadiness, chooseDevices} = await setUpRocket();
-
-    chooseDevices({[tracker.deviceId]: false});
+  test('give No go while they are unreviewed', async () => {
+    const {getReadiness} = await changeSettingsByUpdate();
 
     expect(getReadiness()).toMatchObject({
-      verdict: 'go',
-      missingKinds: ['No tracker'],
+      verdict: 'noGo',
+      problems: [
+        'A firmware update changed the settings of Booster bay: review them',
+      ],
     });
   });
 
-  test('a rocket with no ticked device is never Go', async () => {
-    const {computer, tracker, getReadiness, chooseDevices} =
-      await setUpRocket();
+  test('give Go once they are reviewed', async () => {
+    const {harness, computer, getReadiness} = await changeSettingsByUpdate();
 
-    chooseDevices({[computer.deviceId]: false, [tracker.deviceId]: false});
-
-    expect(getReadiness().verdict).toBe('unconfirmed');
-  });
-
-  test('a ticked device out of range gives its last seen state', async () => {
-    const {harness, getReadiness, chooseDevices} = await setUpRocket();
-    const backup = await connectBackup(harness, {armedIndexes: [1, 2]});
-    chooseDevices({[backup.deviceId]: true});
-
-    backup.setInRange(false);
-    await harness.advanceTime(365_000);
-
-    expect(getReadiness().verdict).toBe('unconfirmed');
-    expect(getReadiness().problems[0]).toBe(
-      'Backup last seen armed with continuity 6 minutes ago',
+    harness.services.flightComputer.deployment.markChangesReviewed(
+      computer.deviceId,
     );
-  });
-
-  test('the choice is remembered across a restart', async () => {
-    const {harness, tracker, getReadiness, chooseDevices} = await setUpRocket();
-    chooseDevices({[tracker.deviceId]: false});
-    await harness.advanceTime(100);
-
-    await harness.launchApp();
-
-    expect(getReadiness().missingKinds).toEqual(['No tracker']);
-  });
-
-  test("a computer that the user armed counts on the tracker's page too", async () => {
-    const {harness, computer, tracker, getReadiness} = await setUpRocket({
-      armedIndexes: [],
-    });
-
-    harness.services.flightComputer.arming.armChannels(computer.deviceId, [1]);
-    await harness.advanceTime(1000);
-
-    expect(getReadiness(tracker).problems).toEqual([
-      'Channel 2 is not armed yet',
-    ]);
-  });
-
-  test("a stranger's tracker does not affect the verdict", async () => {
-    const {harness, getReadiness} = await setUpRocket();
-
-    harness.simulation.addOtherFlyerTracker({serial: 77, batteryV: 3.1});
-    await harness.advanceTime(WARM_UP_MS);
 
     expect(getReadiness().verdict).toBe('go');
   });

@@ -23,13 +23,14 @@ import {
   type ArmingReport,
   PYRO_CHANNEL_INDEXES,
 } from '../../domain/flightComputer/liveSample';
+import {selectWallTimeMs} from '../clock.selectors';
 import {selectDevice, selectIsConnected} from '../devices/devices.selectors';
 import type {RootState} from '../rootReducer';
 import {
   selectDeploymentConfig,
   selectIsDeploymentConfigCurrent,
 } from './deployment.selectors';
-import {selectFreshSample} from './liveSamples.selectors';
+import {selectFreshSample, selectSampleAgeMs} from './liveSamples.selectors';
 
 const NOT_CONNECTED_REASON = 'The flight computer is not connected.';
 
@@ -50,8 +51,19 @@ export const selectLastSeenArming = (
 ): LastSeenArming | null =>
   state.armingHistory.lastSeenByDeviceId[deviceId] ?? null;
 
+/** Null when unknown, as after the phone's clock was set back between two runs of the app. */
+export const selectLastSeenAgeMs = (
+  state: RootState,
+  deviceId: string,
+): number | null => {
+  const seenAt = selectLastSeenArming(state, deviceId)?.seenAt ?? Infinity;
+  const ageMs =
+    selectSampleAgeMs(state, deviceId) ?? selectWallTimeMs(state) - seenAt;
+  return ageMs >= 0 ? ageMs : null;
+};
+
 /** `nowMs` defaults to the display time, here and below. */
-export const selectFreshReport = (
+const selectFreshReport = (
   state: RootState,
   deviceId: string,
   nowMs?: number,

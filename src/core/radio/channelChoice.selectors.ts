@@ -1,4 +1,5 @@
-import {type Device, getDeviceId} from '../../domain/devices/device';
+import uniq from 'lodash/uniq';
+import {type Device, getTrackerId} from '../../domain/devices/device';
 import {
   type ChannelPlan,
   getSharedPlans,
@@ -17,29 +18,17 @@ import {
   selectTrackerName,
   selectUnrecoveredTrackers,
 } from '../tracking/tracking.selectors';
-import {selectChannelScan, selectOwnChannel} from './radio.selectors';
+import {
+  selectChannelScan,
+  selectIsOnChannel,
+  selectOwnChannel,
+} from './radio.selectors';
 
 interface TrackerChannel {
   serial: number;
   name: string;
   channel: RadioChannel;
 }
-
-const getTrackerId = (serial: number): string =>
-  getDeviceId({kind: 'tracker', serial});
-
-const selectIsOnChannel = (
-  state: RootState,
-  deviceId: string,
-  channel: RadioChannel | null,
-): boolean => {
-  const ownChannel = selectOwnChannel(state, deviceId);
-  return (
-    ownChannel !== null &&
-    channel !== null &&
-    isSameChannel(ownChannel, channel)
-  );
-};
 
 /** The connected ground station that serves a device: the device itself, one on its channel, or the first. */
 export const selectGroundStationFor = (
@@ -94,7 +83,7 @@ export const selectTrackerChannels = (state: RootState): TrackerChannel[] => {
     ...selectDevices(state).filter(({kind}) => kind === 'tracker'),
     ...selectUnrecoveredTrackers(state),
   ];
-  return [...new Set(trackers.map(({serial}) => serial))].flatMap(serial => {
+  return uniq(trackers.map(({serial}) => serial)).flatMap(serial => {
     const channel = selectOwnChannel(state, getTrackerId(serial));
     return channel
       ? [{serial, channel, name: selectTrackerName(state, serial)}]

@@ -1,5 +1,9 @@
 import {isAirborne} from '../../domain/flightPhase';
-import type {RadioChannel, RadioState} from '../../domain/radio/channelPlans';
+import {
+  isSameChannel,
+  type RadioChannel,
+  type RadioState,
+} from '../../domain/radio/channelPlans';
 import type {ChannelScan} from '../../domain/radio/channelScan';
 import type {ClockSync} from '../../domain/radio/clockSync';
 import type {TrackerOptions} from '../../domain/radio/trackerOptions';
@@ -12,6 +16,20 @@ export const selectOwnChannel = (
   state: RootState,
   deviceId: string,
 ): RadioChannel | null => state.ownChannels.byDeviceId[deviceId] ?? null;
+
+/** Whether `channel` is the device's remembered channel. */
+export const selectIsOnChannel = (
+  state: RootState,
+  deviceId: string,
+  channel: RadioChannel | null,
+): boolean => {
+  const ownChannel = selectOwnChannel(state, deviceId);
+  return (
+    ownChannel !== null &&
+    channel !== null &&
+    isSameChannel(ownChannel, channel)
+  );
+};
 
 /** The channel that the device reported on its current connection. */
 export const selectTunedChannel = (

@@ -1,11 +1,11 @@
 import uniqBy from 'lodash/uniqBy';
-import {type Device, getDeviceId} from '../../domain/devices/device';
+import {type Device, getTrackerId} from '../../domain/devices/device';
 import type {FlightComputerFacts} from '../../domain/readiness/checkFlightComputer';
 import {
   evaluateLaunchReadiness,
   type LaunchReadiness,
 } from '../../domain/readiness/evaluateLaunchReadiness';
-import {selectDisplayTimeMs, selectWallTimeMs} from '../clock.selectors';
+import {selectDisplayTimeMs} from '../clock.selectors';
 import {
   selectConnectedDevices,
   selectDevice,
@@ -14,6 +14,7 @@ import {
 } from '../devices/devices.selectors';
 import {
   selectChannelStatuses,
+  selectLastSeenAgeMs,
   selectLastSeenArming,
 } from '../flightComputer/arming.selectors';
 import {
@@ -25,6 +26,7 @@ import {selectFreshSample} from '../flightComputer/liveSamples.selectors';
 import type {RootState} from '../rootReducer';
 import {
   selectFollowedSerial,
+  selectIsFollowedTrackerAmbiguous,
   selectTracker,
   selectTrackerName,
 } from '../tracking/tracking.selectors';
@@ -44,7 +46,7 @@ export const selectRocketDevices = (
 ): RocketDevice[] => {
   const followedSerial = selectFollowedSerial(state);
   const ownTrackers = state.trackers.ownSerials.map(serial => ({
-    id: getDeviceId({kind: 'tracker', serial}),
+    id: getTrackerId(serial),
     kind: 'tracker' as const,
     serial,
     name: selectTrackerName(state, serial),
@@ -83,7 +85,7 @@ const selectFlightComputerFacts = (
     hasUnreviewedSettings: selectConfigBeforeUpdate(state, id) !== null,
     lastSeen: lastSeen && {
       ...lastSeen,
-      ageMs: selectWallTimeMs(state) - lastSeen.seenAt,
+      ageMs: selectLastSeenAgeMs(state, id),
     },
   };
 };
@@ -107,6 +109,10 @@ export const selectLaunchReadiness = (
           name,
           batteryType: selectDevice(state, id)?.batteryType ?? null,
           tracker: selectTracker(state, serial),
+          mayBeStranger:
+            !(id in state.rocket.isInRocketByDeviceId) &&
+            serial === selectFollowedSerial(state) &&
+            selectIsFollowedTrackerAmbiguous(state),
         })),
       groundStations: selectConnectedDevices(state)
         .filter(({kind}) => kind === 'groundStation')

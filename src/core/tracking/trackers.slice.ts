@@ -1,9 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {getTrackerId} from '../../domain/devices/device';
 import type {TrackSummary} from '../../domain/tracking/track';
+import {deviceForgotten} from '../devices/devices.slice';
 
 interface TrackersState {
   followedSerial: number | null;
-  /** True while the followed tracker is only the first one heard, and may be a stranger's. */
+  /** True while the followed tracker is only the first one heard, which may be a stranger's, or has been forgotten. */
   isFollowedByDefault: boolean;
   /** Trackers that the user has followed or connected to. Forget does not remove them. */
   ownSerials: number[];
@@ -63,6 +65,13 @@ export const trackersSlice = createSlice({
     trackRemoved: (state, action: PayloadAction<{trackId: string}>) => {
       delete state.summariesByTrackId[action.payload.trackId];
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(deviceForgotten, (state, {payload: {deviceId}}) => {
+      const serial = state.followedSerial;
+      state.isFollowedByDefault ||=
+        serial !== null && deviceId === getTrackerId(serial);
+    });
   },
 });
 

@@ -1,9 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
-import {DEVICE_KIND_LABELS, getDeviceId} from '../../domain/devices/device';
+import {DEVICE_KIND_LABELS, getTrackerId} from '../../domain/devices/device';
 import {isSameChannel} from '../../domain/radio/channelPlans';
-import {LINK_LOST_AFTER_MS} from '../../domain/tracking/radioLink';
+import {
+  getLinkState,
+  LINK_LOST_AFTER_MS,
+} from '../../domain/tracking/radioLink';
 import type {TrackSummary} from '../../domain/tracking/track';
 import type {TrackerState} from '../../domain/tracking/trackerState';
 import {selectDisplayTimeMs} from '../clock.selectors';
@@ -20,7 +23,7 @@ export const selectIsRecovered = (state: RootState, serial: number): boolean =>
   serial in state.trackers.recoveredAtBySerial;
 
 export const selectTrackerName = (state: RootState, serial: number): string =>
-  selectDevice(state, getDeviceId({kind: 'tracker', serial}))?.name ??
+  selectDevice(state, getTrackerId(serial))?.name ??
   `${DEVICE_KIND_LABELS.tracker} ${serial}`;
 
 /** The simulated state while the tracker is sending a simulated flight, otherwise the real one. */
@@ -98,6 +101,16 @@ export const selectStrangerTrackers = createSelector(
   (bySerial, ownSerials): TrackerState[] =>
     Object.values(bySerial).filter(({serial}) => !ownSerials.includes(serial)),
 );
+
+/** True while the user has not chosen the followed tracker, and another one is being heard. */
+export const selectIsFollowedTrackerAmbiguous = (state: RootState): boolean =>
+  state.trackers.isFollowedByDefault &&
+  Object.values(state.tracks.real).some(
+    ({serial, link}) =>
+      serial !== selectFollowedSerial(state) &&
+      link !== null &&
+      getLinkState(link, selectDisplayTimeMs(state)) !== 'lost',
+  );
 
 /** Stored tracks with a liftoff, oldest first. */
 export const selectFlownTracks = createSelector(

@@ -14,7 +14,7 @@ export const DEVICE_KIND_LABELS: Record<DeviceKind, string> = {
   groundStation: 'Ground station',
 };
 
-export const GENERATION_LABELS: Record<Generation, string> = {
+const GENERATION_LABELS: Record<Generation, string> = {
   original: 'Original',
   new: 'New',
 };
@@ -50,6 +50,9 @@ export const getDeviceId = ({
   kind,
   serial,
 }: Pick<DeviceIdentity, 'kind' | 'serial'>): string => `${kind}-${serial}`;
+
+export const getTrackerId = (serial: number): string =>
+  getDeviceId({kind: 'tracker', serial});
 
 /** For example "Tracker · New · #2210". Serial 0 is left out. */
 export const describeDevice = ({

@@ -1,7 +1,11 @@
+import intersection from 'lodash/intersection';
 import upperFirst from 'lodash/upperFirst';
 import type {BatteryType} from '../devices/device';
 import type {LastSeenArming} from '../flightComputer/armingState';
-import type {ChannelStatus} from '../flightComputer/channelStatus';
+import type {
+  ChannelState,
+  ChannelStatus,
+} from '../flightComputer/channelStatus';
 import {
   type DeploymentConfig,
   getUsedChannelIndexes,
@@ -31,7 +35,7 @@ export interface FlightComputerFacts {
   isConfigCurrent: boolean;
   hasUnreviewedSettings: boolean;
   isInRecoveryMode: boolean;
-  lastSeen: (LastSeenArming & {ageMs: number}) | null;
+  lastSeen: (LastSeenArming & {ageMs: number | null}) | null;
 }
 
 type Outcome = [result: CheckResult, reason: string];
@@ -85,19 +89,30 @@ const checkArming = (
   channels: ChannelStatus[],
   usedIndexes: number[],
 ): Outcome => {
-  const usedChannels = channels.filter(({index}) =>
-    usedIndexes.includes(index),
-  );
-  const fired = getIndexes(usedChannels, ({state}) => state === 'fired');
-  const unarmed = getIndexes(
-    usedChannels,
-    ({state}) => state !== 'armed' && state !== 'armedWithoutContinuity',
-  );
+  const getIndexesIn = (...states: ChannelState[]) =>
+    getIndexes(channels, ({state}) => states.includes(state));
+  const disarming = getIndexesIn('disarming');
+  const unconfirmed = getIndexesIn('arming', 'unknown');
+  const fired = intersection(getIndexesIn('fired'), usedIndexes);
+  const disarmed = intersection(getIndexesIn('disarmed'), usedIndexes);
+  // A channel with an unconfirmed command can be live, so it is never called unarmed.
+  if (disarming.length > 0) {
+    return [
+      'fail',
+      `disarm is not confirmed on ${formatChannelList(disarming)}`,
+    ];
+  }
+  if (unconfirmed.length > 0) {
+    return [
+      'fail',
+      `arming is not confirmed on ${formatChannelList(unconfirmed)}`,
+    ];
+  }
   if (fired.length > 0) {
     return ['fail', `${formatSubject(fired, 'has', 'have')} already fired`];
   }
-  if (unarmed.length > 0) {
-    return ['fail', `${formatSubject(unarmed, 'is', 'are')} not armed yet`];
+  if (disarmed.length > 0) {
+    return ['fail', `${formatSubject(disarmed, 'is', 'are')} not armed yet`];
   }
   return ['pass', `${formatChannelList(usedIndexes)} armed`];
 };
@@ -177,11 +192,13 @@ const describeSilence = ({
   if (channels.some(({state}) => state === 'disarming')) {
     return ['fail', `${name} has not confirmed Disarm`];
   }
+  if (lastSeen === null) {
+    return ['unconfirmed', `${name} has sent no data`];
+  }
+  const age = lastSeen.ageMs === null ? '' : ` ${spellAge(lastSeen.ageMs)}`;
   return [
     'unconfirmed',
-    lastSeen
-      ? `${name} last seen ${describeLastSeenState(lastSeen, config)} ${spellAge(lastSeen.ageMs)}`
-      : `${name} has sent no data`,
+    `${name} last seen ${describeLastSeenState(lastSeen, config)}${age}`,
   ];
 };
 

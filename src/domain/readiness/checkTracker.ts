@@ -14,6 +14,8 @@ export interface TrackerFacts {
   batteryType: BatteryType | null;
   /** Null when the tracker has never been heard. */
   tracker: TrackerState | null;
+  /** True when it counts only because it was heard first, and other trackers share its channel. */
+  mayBeStranger: boolean;
 }
 
 const MIN_SATELLITE_COUNT = 4;
@@ -54,7 +56,7 @@ const checkGps = (
 };
 
 const checkLink = (
-  {name, tracker}: TrackerFacts,
+  {name, tracker, mayBeStranger}: TrackerFacts,
   hasGroundStation: boolean,
   nowMs: number,
 ): Finding => {
@@ -65,6 +67,14 @@ const checkLink = (
       kind: 'link',
       result: 'unconfirmed',
       reason: 'No ground station is connected',
+    };
+  }
+  if (mayBeStranger) {
+    return {
+      kind: 'link',
+      result: 'unconfirmed',
+      reason:
+        'Several trackers are on this channel: follow yours on the ground station page',
     };
   }
   if (linkState === 'connected') {

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import {
   selectMonitoring,
-  selectOwnChannel,
+  selectIsOnChannel,
 } from '../../core/radio/radio.selectors';
 import {type Monitoring, monitoringChanged} from '../../core/radio/radio.slice';
 import {
@@ -73,8 +73,7 @@ export class ChannelMonitor {
   ): Promise<void> {
     const {connections, store} = this.context;
     const connection = connections.requireConnection(groundStationId);
-    const ownChannel = selectOwnChannel(store.getState(), groundStationId);
-    if (ownChannel !== null && isSameChannel(ownChannel, channel)) {
+    if (selectIsOnChannel(store.getState(), groundStationId, channel)) {
       throw new UserFacingError('This is your own channel.');
     }
     try {

@@ -1,7 +1,6 @@
 import {ownChannelLearned} from '../../core/radio/ownChannels.slice';
-import {selectOwnChannel} from '../../core/radio/radio.selectors';
-import {getDeviceId} from '../../domain/devices/device';
-import {isSameChannel} from '../../domain/radio/channelPlans';
+import {selectIsOnChannel} from '../../core/radio/radio.selectors';
+import {getTrackerId} from '../../domain/devices/device';
 import type {ReceivedMessage} from '../bluetooth/ConnectionManager';
 import type {ServiceContext} from '../ServiceContext';
 
@@ -15,16 +14,12 @@ export const rememberHeardChannel = (
   }
   const {trackerSerial: serial, radio} = message.packet;
   const state = store.getState();
-  const deviceId = getDeviceId({kind: 'tracker', serial});
-  const isHeardOnChannelOf = (id: string) => {
-    const ownChannel = selectOwnChannel(state, id);
-    return ownChannel !== null && isSameChannel(ownChannel, radio);
-  };
+  const deviceId = getTrackerId(serial);
   // A late packet from before a retune names a channel that the tracker has left.
-  const isCurrent = isHeardOnChannelOf(connection.deviceId);
+  const isCurrent = selectIsOnChannel(state, connection.deviceId, radio);
   if (
     isCurrent &&
-    !isHeardOnChannelOf(deviceId) &&
+    !selectIsOnChannel(state, deviceId, radio) &&
     state.trackers.ownSerials.includes(serial) &&
     connections.getConnection(deviceId) === null
   ) {

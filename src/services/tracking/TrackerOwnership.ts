@@ -5,8 +5,13 @@ import {
   trackerFollowedByDefault,
   trackerReturnedToUse,
 } from '../../core/tracking/trackers.slice';
-import {selectIsRecovered} from '../../core/tracking/tracking.selectors';
+import {
+  selectFollowedTracker,
+  selectIsRecovered,
+} from '../../core/tracking/tracking.selectors';
 import type {AppStore} from '../../core/createAppStore';
+import {isAirborne} from '../../domain/flightPhase';
+import {isPacketFresh} from '../../domain/tracking/trackerState';
 import type {TrackState} from '../../domain/tracking/updateTrack';
 
 /** A recovered tracker that was silent this long has been switched off and on again. */
@@ -36,17 +41,25 @@ export class TrackerOwnership {
     }
   }
 
-  /** A connected tracker replaces one that was only the first heard and has not flown. */
+  /** A connected tracker replaces one that the user has not chosen, unless that one is in the air. */
   handleConnection(serial: number): void {
     const {followedSerial, isFollowedByDefault} =
       this.store.getState().trackers;
     const isReplaceable =
       followedSerial !== null &&
       isFollowedByDefault &&
-      this.getRealTrack(followedSerial).flight === null;
+      !isAirborne(this.getRealTrack(followedSerial).phase);
     this.store.dispatch(trackerConnected({serial}));
     if (isReplaceable) {
       this.store.dispatch(trackerFollowed({serial}));
+    }
+  }
+
+  /** A recovered tracker that is on while the user prepares a launch is about to fly again. */
+  handleLaunchPreparation(nowMs: number): void {
+    const tracker = selectFollowedTracker(this.store.getState());
+    if (tracker !== null && isPacketFresh(tracker, nowMs)) {
+      this.store.dispatch(trackerReturnedToUse({serial: tracker.serial}));
     }
   }
 

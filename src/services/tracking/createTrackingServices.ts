@@ -1,4 +1,7 @@
+import {isAnyOf} from '@reduxjs/toolkit';
 import noop from 'lodash/noop';
+import {armRequested} from '../../core/flightComputer/arming.slice';
+import {verdictRequested} from '../../core/readiness/rocket.slice';
 import {
   trackerFollowed,
   trackerRecovered,
@@ -81,6 +84,11 @@ export const createTrackingServices = (
           if (kind === 'tracker') {
             ownership.handleConnection(serial);
           }
+        }),
+        context.startListening({
+          matcher: isAnyOf(armRequested, verdictRequested),
+          effect: () =>
+            ownership.handleLaunchPreparation(clock.getMonotonicMs()),
         }),
       ];
       ownership.addSavedTrackers();
