@@ -3,6 +3,7 @@ import {encodeUtf8} from '../../src/utils/utf8';
 import type {AppHarness} from '../harness/AppHarness';
 import {SHORT_FLIGHT_OPTIONS} from '../simulator/flight/FlightOptions';
 import {generateFlight} from '../simulator/flight/generateFlight';
+import {addRecordingTracker} from './reviewFlights';
 import type {Route, Scenario} from './Scenario';
 
 const RECORDINGS: Route = {name: 'Recordings'};
@@ -59,6 +60,23 @@ export const recordingScenarios: Scenario[] = [
     setUp: async harness => {
       await connectRecorders(harness);
       return RECORDINGS;
+    },
+  },
+  {
+    name: 'recordings-tracker-and-altimeters',
+    description:
+      'Download all collects one launch from a tracker and two altimeters.',
+    setUp: async harness => {
+      await connectRecorders(harness);
+      await harness.connectDevice(addRecordingTracker(harness));
+      return RECORDINGS;
+    },
+    interactions: {
+      downloaded: async app => {
+        await app.press('Download all');
+        await app.waitForText('Nothing left to download');
+        await app.scrollTo('Launch · 3 recordings');
+      },
     },
   },
   {
@@ -164,6 +182,11 @@ export const recordingScenarios: Scenario[] = [
       results: async app => {
         await app.press('Import');
         await app.waitForText('Import results');
+      },
+      review: async app => {
+        await app.press('Import');
+        await app.waitForText('Import results');
+        await app.press(/^telemetrum-flight-3\.csv/);
       },
     },
   },

@@ -61,11 +61,11 @@ export const addAltimeterFlight = (
   return downloadFlight(harness, computer);
 };
 
-/** It shares a launch with an altimeter flight that has the default start time. */
-export const addTrackerFlight = (
+/** An original tracker whose recording shares a launch with an altimeter flight of an hour ago. */
+export const addRecordingTracker = (
   harness: AppHarness,
-  {isSimulated = false} = {},
-): Promise<CompleteFlight> => {
+  isSimulated = false,
+): SimulatedDevice => {
   const tracker = harness.simulation.addTracker({generation: 'original'});
   const rocket = new Rocket(
     LAUNCH_PAD,
@@ -83,8 +83,14 @@ export const addTrackerFlight = (
       isSimulated,
     ),
   });
-  return downloadFlight(harness, tracker);
+  return tracker;
 };
+
+export const addTrackerFlight = (
+  harness: AppHarness,
+  {isSimulated = false} = {},
+): Promise<CompleteFlight> =>
+  downloadFlight(harness, addRecordingTracker(harness, isSimulated));
 
 export const corruptFlightFile = (
   harness: AppHarness,

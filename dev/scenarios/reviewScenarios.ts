@@ -1,11 +1,15 @@
+import {selectFlights} from '../../src/core/flights/flights.selectors';
 import type {Flight} from '../../src/domain/flights/flight';
 import type {AppHarness} from '../harness/AppHarness';
+import {generateFlight} from '../simulator/flight/generateFlight';
 import {
   addAltimeterFlight,
   addTrackerFlight,
   corruptFlightFile,
 } from './reviewFlights';
 import type {Route, Scenario} from './Scenario';
+
+const SLOW_STORAGE_LATENCY_MS = 3000;
 
 const getReviewRoute = ({id}: Pick<Flight, 'id'>): Route => ({
   name: 'FlightReview',
@@ -27,10 +31,21 @@ const addLaunch = async (harness: AppHarness) => {
   return addAltimeterFlight(harness);
 };
 
+/** React logs each error that a boundary catches, and any console error fails a screenshot. */
+const ignoreConsoleError = (pattern: RegExp): void => {
+  const logError = console.error;
+  console.error = (...values: unknown[]) => {
+    if (!values.some(value => pattern.test(String(value)))) {
+      logError(...values);
+    }
+  };
+};
+
 export const reviewScenarios: Scenario[] = [
   {
     name: 'review',
-    description: 'A dual-deployment flight, with two more of the same launch',
+    description:
+      'Charts, tilt replay, deployment report and export of a dual-deployment flight',
     isMainScreen: true,
     setUp: async harness => getReviewRoute(await addLaunch(harness)),
     interactions: {
@@ -118,6 +133,38 @@ export const reviewScenarios: Scenario[] = [
       const flight = await addTrackerFlight(harness);
       harness.phone.storage.deletePath(flight.samplesFile);
       return getReviewRoute(flight);
+    },
+  },
+  {
+    name: 'review-loading',
+    description: 'The flight opens from slow storage',
+    setUp: async harness => {
+      const flight = await addAltimeterFlight(harness);
+      harness.process.storageLatencyMs = SLOW_STORAGE_LATENCY_MS;
+      return getReviewRoute(flight);
+    },
+  },
+  {
+    name: 'review-not-downloaded',
+    description: 'The device left Bluetooth range during the download',
+    setUp: async harness => {
+      const computer = harness.simulation.addFlightComputer();
+      computer.storeFlight(generateFlight(), Date.now());
+      await harness.connectDevice(computer);
+      void harness.services.transfers.downloader.downloadAll();
+      await harness.advanceTime(1000);
+      computer.setInRange(false);
+      const [flight] = selectFlights(harness.getState());
+      return flight && getReviewRoute(flight);
+    },
+  },
+  {
+    name: 'screen-error',
+    description: 'A screen throws while rendering, and the app keeps running',
+    setUp: () => {
+      ignoreConsoleError(/flightId/);
+      // FlightReview requires a flightId.
+      return {name: 'FlightReview'};
     },
   },
   {

@@ -1,6 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
 import {getAnimatedStyle} from 'react-native-reanimated';
+import {addTrackerFlight} from '../../dev/scenarios/reviewFlights';
+import {GridMap} from '../../src/components/map/GridMap';
 import {pressControl} from '../support/renderApp';
 import {addShortFlight, openFlightReview} from './openFlightReview';
 
@@ -25,6 +27,11 @@ const createTouchEvent = (...pageXs: number[]) => ({
 });
 
 const dragOnChart = (fromPageXs: number[], toPageXs: number[]) => {
+  fireEvent(
+    getChart(),
+    'startShouldSetResponderCapture',
+    createTouchEvent(...fromPageXs),
+  );
   fireEvent(getChart(), 'responderGrant', createTouchEvent(...fromPageXs));
   fireEvent(getChart(), 'responderMove', createTouchEvent(...fromPageXs));
   fireEvent(getChart(), 'responderMove', createTouchEvent(...toPageXs));
@@ -81,6 +88,26 @@ test('dragging on the chart moves the cursor of the replay', async () => {
   expect(
     screen.getByText(`Tilt at ${getCursorTimeS().toFixed(1)} s`),
   ).toBeOnTheScreen();
+});
+
+test('a screen reader moves the cursor by a twentieth of the range', async () => {
+  await openFlightReview();
+  fireEvent(
+    screen.getByRole('adjustable', {name: 'Chart cursor'}),
+    'accessibilityAction',
+    {nativeEvent: {actionName: 'increment'}},
+  );
+  expect(getCursorTimeS()).toBeCloseTo(getChartSpanS() / 20, 0);
+});
+
+test('moving the cursor does not draw the chart or the ground track again', async () => {
+  await openFlightReview(addTrackerFlight);
+  const getDrawnProps = () =>
+    [LineChart, GridMap].map(type => screen.UNSAFE_getByType(type).props);
+  const [chartProps, mapProps] = getDrawnProps();
+  dragOnChart([100], [300]);
+  expect(getDrawnProps()[0]).toBe(chartProps);
+  expect(getDrawnProps()[1]).toBe(mapProps);
 });
 
 test('spreading two fingers to twice their distance halves the range', async () => {

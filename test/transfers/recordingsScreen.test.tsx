@@ -55,7 +55,9 @@ describe('Recordings screen', () => {
     await pressControl('Resume');
     await waitForText(harness, 'All downloaded');
 
-    expect(screen.getByText('Launch · 1 recording')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: /^Flight 1, Booster bay, apogee/}),
+    ).toBeOnTheScreen();
   });
 
   it('discards a failed download after confirmation', async () => {

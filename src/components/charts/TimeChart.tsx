@@ -47,7 +47,7 @@ export const TimeChart = memo(
       () => layOutTimeChart(lines, range, unit, {width, height: CHART_HEIGHT}),
       [lines, range, unit, width],
     );
-    const gestureProps = useChartGestures(layout, handlers);
+    const {dragProps, tapProps} = useChartGestures(layout, handlers);
 
     return (
       <View
@@ -55,8 +55,8 @@ export const TimeChart = memo(
         role="img"
         aria-label={label}
         style={[styles.chart, {width}]}
-        {...gestureProps}>
-        <View aria-hidden style={styles.content}>
+        {...dragProps}>
+        <View aria-hidden style={styles.content} {...tapProps}>
           <LineChart
             {...layout.size}
             data={createChartRows(layout.lines, range)}
@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.sm,
     userSelect: 'none',
   },
-  content: {flex: 1, pointerEvents: 'none'},
+  content: {flex: 1, pointerEvents: 'box-only'},
 });

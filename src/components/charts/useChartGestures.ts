@@ -18,18 +18,22 @@ const MIN_SCRUB_DISTANCE = 6;
 /**
  * One finger moves the cursor; two fingers zoom and pan. chart-kit's own pinch
  * only windows the rows that it already has, so it cannot reveal raw samples.
+ *
+ * `tapProps` belong on a view inside the one with `dragProps`. Android stops a
+ * page from scrolling only when a view becomes the responder, so the outer view
+ * takes over once the touch is a drag or a pinch.
  */
 export const useChartGestures = (
   {plot, range}: TimeChartLayout,
   {bounds, onScrub, onRangeChange}: ChartGestureHandlers,
-): ViewProps => {
-  const gesture = useRef({plotPageX: 0, startPageX: 0, isScrubbing: false});
+): {dragProps: ViewProps; tapProps: ViewProps} => {
+  const touchStart = useRef({plotPageX: 0, pageX: 0, pageY: 0});
   const pinch = useRef<{range: TimeRange; anchorMs: number; spread: number}>(
     null,
   );
 
   const getFraction = (pageX: number) =>
-    clamp((pageX - gesture.current.plotPageX) / plot.width, 0, 1);
+    clamp((pageX - touchStart.current.plotPageX) / plot.width, 0, 1);
   const scrubTo = (pageX: number) =>
     onScrub(getTimeAtFraction(range, getFraction(pageX)));
 
@@ -53,28 +57,37 @@ export const useChartGestures = (
         ),
       );
     } else if (pinch.current === null) {
-      const distance = Math.abs(nativeEvent.pageX - gesture.current.startPageX);
-      gesture.current.isScrubbing ||= distance >= MIN_SCRUB_DISTANCE;
-      if (gesture.current.isScrubbing) {
-        scrubTo(nativeEvent.pageX);
-      }
+      scrubTo(nativeEvent.pageX);
     }
   };
 
   return {
-    onStartShouldSetResponder: () => true,
-    onResponderTerminationRequest: () =>
-      !gesture.current.isScrubbing && pinch.current === null,
-    onResponderGrant: ({nativeEvent: {pageX, locationX}}) => {
-      const plotPageX = pageX - locationX + plot.x;
-      gesture.current = {plotPageX, startPageX: pageX, isScrubbing: false};
-      pinch.current = null;
+    dragProps: {
+      onStartShouldSetResponderCapture: ({nativeEvent}) => {
+        const {pageX, pageY, locationX, touches} = nativeEvent;
+        touchStart.current = {
+          plotPageX: pageX - locationX + plot.x,
+          pageX,
+          pageY,
+        };
+        return touches.length > 1;
+      },
+      onMoveShouldSetResponderCapture: ({nativeEvent: {pageX, pageY}}) =>
+        Math.abs(pageX - touchStart.current.pageX) >=
+        Math.max(
+          MIN_SCRUB_DISTANCE,
+          Math.abs(pageY - touchStart.current.pageY),
+        ),
+      onResponderGrant: () => {
+        pinch.current = null;
+        return true;
+      },
+      onResponderTerminationRequest: () => false,
+      onResponderMove: handleMove,
     },
-    onResponderMove: handleMove,
-    onResponderRelease: ({nativeEvent}) => {
-      if (pinch.current === null) {
-        scrubTo(nativeEvent.pageX);
-      }
+    tapProps: {
+      onStartShouldSetResponder: () => true,
+      onResponderRelease: ({nativeEvent}) => scrubTo(nativeEvent.pageX),
     },
   };
 };

@@ -63,9 +63,7 @@ export const DeploymentReportCard = ({
         <Fragment key={channelIndex}>
           <ListRow
             title={`Channel ${channelIndex}`}
-            subtitle={
-              setting ? describeChannel(setting, units) : 'Setting unknown'
-            }>
+            subtitle={setting ? describeChannel(setting, units) : undefined}>
             {firing ? (
               <StatusPill
                 tone="info"

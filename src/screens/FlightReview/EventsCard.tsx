@@ -15,7 +15,7 @@ interface EventsCardProps {
 
 export const EventsCard = ({flight, units}: EventsCardProps) => {
   const {fontScale} = useWindowDimensions();
-  const columnStyle = {minWidth: 70 * fontScale, paddingLeft: SPACING.xs};
+  const columnStyle = {minWidth: 80 * fontScale, paddingLeft: SPACING.sm};
   const duration = formatDuration(flight.durationS * 1000);
   return (
     <Card

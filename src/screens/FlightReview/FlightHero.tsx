@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Banner, Hero, RingGauge} from '../../components';
 import type {CompleteFlight} from '../../domain/flights/flight';
 import {
@@ -15,18 +15,21 @@ interface FlightHeroProps {
   children: ReactNode;
 }
 
+/** Memoized, because the hero renders with every move of the chart's cursor. */
+const ApogeeGauge = memo(({flight}: {flight: CompleteFlight}) => (
+  <RingGauge
+    progress={1}
+    label={flight.kind === 'tracker' ? 'GPS apogee' : 'Apogee'}
+    value={formatHeight(flight.apogeeM, useUnits())}
+    caption="above pad"
+  />
+));
+
 export const FlightHero = ({flight, children}: FlightHeroProps) => {
   const units = useUnits();
   return (
     <Hero
-      gauge={
-        <RingGauge
-          progress={1}
-          label={flight.kind === 'tracker' ? 'GPS apogee' : 'Apogee'}
-          value={formatHeight(flight.apogeeM, units)}
-          caption="above pad"
-        />
-      }
+      gauge={<ApogeeGauge flight={flight} />}
       left={{
         label: 'Top speed',
         quantity: formatSpeed(flight.maxVelMps, units),

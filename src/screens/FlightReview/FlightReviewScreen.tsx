@@ -4,8 +4,9 @@ import {isCompleteFlight} from '../../domain/flights/flight';
 import {formatByteCount, formatDate, formatNumber} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import type {ScreenProps} from '../../navigation/routes';
+import {formatStartTime} from '../shared/review/formatStartTime';
 import {DeploymentReportCard} from './DeploymentReportCard';
-import {describeStart, SOURCE_LABELS} from './describeFlight';
+import {SOURCE_LABELS} from './describeFlight';
 import {EventsCard} from './EventsCard';
 import {FlightHeaderActions} from './FlightHeaderActions';
 import {FlightLinks} from './FlightLinks';
@@ -45,7 +46,7 @@ export const FlightReviewScreen = ({
   return (
     <ScreenLayout
       title={flight.name}
-      subtitle={`${flight.deviceName} · ${describeStart(flight.startedAt, formatDate)}`}
+      subtitle={`${flight.deviceName} · ${formatStartTime(flight.startedAt, formatDate)}`}
       headerRight={
         <FlightHeaderActions
           flight={flight}
@@ -65,7 +66,7 @@ export const FlightReviewScreen = ({
       )}
       <Card title="Recording">
         <DetailRow label="Device" value={flight.deviceName} />
-        <DetailRow label="Liftoff" value={describeStart(flight.startedAt)} />
+        <DetailRow label="Liftoff" value={formatStartTime(flight.startedAt)} />
         <DetailRow label="Source" value={SOURCE_LABELS[flight.source.type]} />
         <DetailRow label="Samples" value={formatNumber(flight.sampleCount)} />
         <DetailRow label="Size" value={formatByteCount(flight.byteCount)} />

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   Banner,
@@ -94,7 +94,7 @@ const GroundTrack = ({
   );
 };
 
-export const GroundTrackCard = ({flight}: GroundTrackCardProps) => {
+export const GroundTrackCard = memo(({flight}: GroundTrackCardProps) => {
   const {reader} = useServices().flights;
   const track = useLoadResult(
     useCallback(() => reader.loadGroundTrack(flight.id), [reader, flight.id]),
@@ -112,7 +112,7 @@ export const GroundTrackCard = ({flight}: GroundTrackCardProps) => {
       )}
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({
   // Touches pass through, so that the page scrolls from the map too.

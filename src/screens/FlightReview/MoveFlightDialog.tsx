@@ -6,7 +6,7 @@ import type {Flight, Launch} from '../../domain/flights/flight';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useServices} from '../../hooks/useServices';
-import {describeStart} from './describeFlight';
+import {formatStartTime} from '../shared/review/formatStartTime';
 import type {FlightDialogProps} from './RenameFlightDialog';
 
 const PAGE_SIZE = 10;
@@ -56,7 +56,7 @@ export const MoveFlightDialog = ({flight, onClose}: FlightDialogProps) => {
             .slice(0, visibleCount)
             .map(({id, startedAt, flights}) => ({
               value: id,
-              label: describeStart(startedAt),
+              label: formatStartTime(startedAt),
               description: flights
                 .filter(other => other.id !== flight.id)
                 .map(({name, deviceName}) => `${name} · ${deviceName}`)

@@ -29,12 +29,11 @@ export const RenameFlightDialog = ({flight, onClose}: FlightDialogProps) => {
       onCancel={onClose}>
       <TextField
         label="Flight name"
-        value={name}
+        defaultValue={flight.name}
         error={isEmpty ? 'Enter a name.' : null}
         maxLength={MAX_FLIGHT_NAME_LENGTH}
         autoFocus
         selectTextOnFocus
-        returnKeyType="done"
         onChangeText={setName}
         onSubmitEditing={isEmpty ? undefined : () => rename.run()}
       />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   Extrapolation,
@@ -18,7 +19,7 @@ interface TiltDialProps {
 
 const VIEW_BOX = '-50 -50 100 100';
 
-export const TiltDial = ({tilt, cursorMs, size}: TiltDialProps) => {
+export const TiltDial = memo(({tilt, cursorMs, size}: TiltDialProps) => {
   const {colors} = useTheme();
   const {timesMs, tiltsDeg} = tilt;
   const rotationStyle = useAnimatedStyle(() => {
@@ -56,4 +57,4 @@ export const TiltDial = ({tilt, cursorMs, size}: TiltDialProps) => {
       </Animated.View>
     </View>
   );
-};
+});

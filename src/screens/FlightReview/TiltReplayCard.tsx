@@ -87,6 +87,7 @@ export const TiltReplayCard = ({tilt, bounds, cursor}: TiltReplayCardProps) => {
         </View>
         <Slider
           accessibilityLabel="Replay position"
+          aria-valuetext={`${time.text}, tilt ${angle.text}`}
           minimumValue={bounds.startMs}
           maximumValue={bounds.endMs}
           value={cursor.timeMs}

@@ -1,9 +1,5 @@
-import type {
-  CompleteFlight,
-  Flight,
-  FlightSource,
-} from '../../domain/flights/flight';
-import {formatDateTime, formatList} from '../../domain/format';
+import type {CompleteFlight, FlightSource} from '../../domain/flights/flight';
+import {formatList} from '../../domain/format';
 import {
   ACCELERATION_CHART,
   getRecordedSeries,
@@ -14,13 +10,8 @@ export const SOURCE_LABELS: Record<FlightSource['type'], string> = {
   download: 'Downloaded',
   liveTrack: 'Received live by radio',
   import: 'Imported from a file',
-  recovered: 'Recovered from storage',
+  recovered: 'Restored from storage',
 };
-
-export const describeStart = (
-  startedAt: Flight['startedAt'],
-  formatTime = formatDateTime,
-): string => (startedAt === null ? 'Date unknown' : formatTime(startedAt));
 
 /** Says which charts are left out and why; null when the flight has every quantity. */
 export const describeMissingQuantities = (

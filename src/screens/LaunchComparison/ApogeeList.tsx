@@ -6,6 +6,7 @@ import {formatHeight, formatQuantity, formatSeconds} from '../../domain/format';
 import type {UnitSystem} from '../../domain/settings';
 import {MIN_TOUCH_SIZE, SPACING, useTheme} from '../../theme';
 import {FootNote} from '../shared/review/FootNote';
+import {getComparisonLabel} from '../shared/review/getComparisonLabel';
 import {getSeriesColor, SeriesSwatch} from '../shared/review/SeriesSwatch';
 
 interface ApogeeListProps {
@@ -59,7 +60,7 @@ export const ApogeeList = ({
               <View style={styles.text}>
                 <View style={styles.line}>
                   <AppText variant="heading" style={styles.shrink}>
-                    {flight.deviceName}
+                    {getComparisonLabel(flight, flights)}
                   </AppText>
                   <AppText variant="heading">
                     {formatHeight(flight.apogeeM, units).text}

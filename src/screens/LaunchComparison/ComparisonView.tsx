@@ -13,6 +13,7 @@ import {
 import {useUnits} from '../../hooks/storeHooks';
 import {useServices} from '../../hooks/useServices';
 import {FlightChartPanel} from '../shared/review/FlightChartPanel';
+import {getComparisonLabel} from '../shared/review/getComparisonLabel';
 import {ApogeeList} from './ApogeeList';
 
 interface ComparisonViewProps {
@@ -90,7 +91,7 @@ export const ComparisonView = ({
           <Banner
             key={flight.id}
             tone="danger"
-            title={`${flight.deviceName} is not in the chart`}
+            title={`${getComparisonLabel(flight, flights)} is not in the chart`}
             message={message}
           />
         ))}

@@ -4,7 +4,7 @@ import {selectLaunch} from '../../core/flights/flights.selectors';
 import {isCompleteFlight} from '../../domain/flights/flight';
 import {useAppSelector} from '../../hooks/storeHooks';
 import type {ScreenProps} from '../../navigation/routes';
-import {describeStart} from '../FlightReview/describeFlight';
+import {formatStartTime} from '../shared/review/formatStartTime';
 import {ComparisonView} from './ComparisonView';
 
 export const LaunchComparisonScreen = ({
@@ -42,7 +42,7 @@ export const LaunchComparisonScreen = ({
   return (
     <ScreenLayout
       title="Compare flights"
-      subtitle={`${describeStart(startedAt)} · Aligned at liftoff`}>
+      subtitle={`${formatStartTime(startedAt)} · Aligned at liftoff`}>
       <ComparisonView
         flights={flights}
         onOpenFlight={flightId => navigation.push('FlightReview', {flightId})}

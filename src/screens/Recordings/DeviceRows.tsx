@@ -14,7 +14,7 @@ import {useServices} from '../../hooks/useServices';
 import type {FlightListEntry} from '../../protocol/messages';
 import {useTheme} from '../../theme';
 import {DEVICE_KIND_ICONS} from '../shared/devices/deviceIcons';
-import {formatStartTime} from './formatStartTime';
+import {formatStartTime} from '../shared/review/formatStartTime';
 
 const describeListing = ({device, list}: DeviceListing): string => {
   if (list?.state !== 'loaded') {

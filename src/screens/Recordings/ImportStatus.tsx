@@ -1,42 +1,25 @@
 import {
   AppText,
   Card,
-  ChecklistRow,
   IconButton,
   ProgressBar,
+  useChangeAnnouncement,
 } from '../../components';
 import {
   selectImportProgress,
   selectImportResults,
 } from '../../core/flights/flights.selectors';
 import {importResultsDismissed} from '../../core/flights/imports.slice';
-import type {ImportResult} from '../../domain/flights/importResult';
-import {formatCount} from '../../domain/format';
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
 import {formatProgress} from '../shared/transfers/transferReadings';
-
-const describeResult = (result: ImportResult) => {
-  switch (result.outcome) {
-    case 'imported':
-      return {
-        tone: 'good',
-        detail: `Imported ${formatCount(result.flightIds.length, 'flight')}.`,
-      } as const;
-    case 'duplicate':
-      return {tone: 'info', detail: 'Already on this phone.'} as const;
-    case 'refused':
-      return {
-        tone: 'danger',
-        detail: `Not imported. ${result.message}`,
-      } as const;
-  }
-};
+import {ImportResultRow} from './ImportResultRow';
 
 /** The running import, or each file's result until the user dismisses them. */
 export const ImportStatus = () => {
   const dispatch = useAppDispatch();
   const progress = useAppSelector(selectImportProgress);
   const results = useAppSelector(selectImportResults);
+  useChangeAnnouncement(progress === null ? 'Import finished' : 'Importing');
 
   if (progress !== null) {
     const {fileName, fileIndex, fileCount, completedRatio} = progress;
@@ -69,10 +52,10 @@ export const ImportStatus = () => {
         />
       }>
       {results.map((result, index) => (
-        <ChecklistRow
+        <ImportResultRow
           key={index}
-          label={result.fileName}
-          {...describeResult(result)}
+          result={result}
+          earlierResults={results.slice(0, index)}
         />
       ))}
     </Card>

@@ -18,7 +18,7 @@ import {formatCount, formatHeight} from '../../domain/format';
 import {useUnits} from '../../hooks/storeHooks';
 import type {AppNavigation} from '../../navigation/routes';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
-import {formatStartTime} from './formatStartTime';
+import {formatStartTime} from '../shared/review/formatStartTime';
 
 /** The apogee moves below the name when it would leave the name less than this. */
 const MIN_NAME_WIDTH = 96;
@@ -33,23 +33,28 @@ const SOURCE_LABELS: Record<FlightSource['type'], string | null> = {
 export const LaunchHeaderRow = ({launch}: {launch: Launch}) => {
   const navigation = useNavigation<AppNavigation>();
   const title = formatStartTime(launch.startedAt);
+  if (launch.flights.length === 1) {
+    return (
+      <AppText variant="heading" role="heading">
+        {title}
+      </AppText>
+    );
+  }
   return (
     <ListRow
       title={title}
       subtitle={`Launch · ${formatCount(launch.flights.length, 'recording')}`}
       right={
-        launch.flights.length > 1 && (
-          <PillButton
-            label="Compare"
-            variant="text"
-            accessibilityLabel={`Compare the recordings of ${title}`}
-            onPress={() =>
-              navigation.navigate('LaunchComparison', {
-                launchGroupId: launch.id,
-              })
-            }
-          />
-        )
+        <PillButton
+          label="Compare"
+          variant="text"
+          accessibilityLabel={`Compare the recordings of ${title}`}
+          onPress={() =>
+            navigation.navigate('LaunchComparison', {
+              launchGroupId: launch.id,
+            })
+          }
+        />
       }
     />
   );

@@ -1,6 +1,7 @@
+import clamp from 'lodash/clamp';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, IconButton, SegmentedControl} from '../../../components';
+import {IconButton, SegmentedControl} from '../../../components';
 import {
   type ChartLine,
   getValueAtTime,
@@ -27,7 +28,10 @@ import {
   type ChartKind,
   getRecordedSeries,
 } from './chartKinds';
-import {getSeriesColor, SeriesSwatch} from './SeriesSwatch';
+import {CursorReadout} from './CursorReadout';
+import {FootNote} from './FootNote';
+import {getComparisonLabel} from './getComparisonLabel';
+import {getSeriesColor} from './SeriesSwatch';
 
 interface FlightChartPanelProps {
   overviews: readonly FlightChart[];
@@ -37,6 +41,8 @@ interface FlightChartPanelProps {
 }
 
 const ZOOM_STEP = 3;
+/** Screen reader steps across the visible range. */
+const CURSOR_STEP_COUNT = 20;
 
 /** A single flight shows every series of the kind; several flights show one series each. */
 const getLabeledLines = (
@@ -50,11 +56,24 @@ const getLabeledLines = (
       .filter(series => !isOverlay || series === kind.series[0])
       .map(({quantity, label}, seriesIndex) => ({
         key: `${quantity}${flightIndex}`,
-        label: isOverlay ? flight.deviceName : label,
+        label: isOverlay
+          ? getComparisonLabel(
+              flight,
+              charts.map(chart => chart.flight),
+            )
+          : label,
         color: getSeriesColor(colors, flightIndex + seriesIndex),
         points: data.series[quantity],
       }));
   });
+
+const getArtifactNote = (
+  [chart, otherChart]: readonly FlightChart[],
+  kind: ChartKind,
+): string | null =>
+  chart?.flight.kind === 'altimeter' && !otherChart
+    ? kind.describeArtifacts(chart.flight, chart.data.series)
+    : null;
 
 export const FlightChartPanel = ({
   overviews,
@@ -87,8 +106,20 @@ export const FlightChartPanel = ({
   const kinds = CHART_KINDS.filter(
     option => getLabeledLines(overviews, option, colors).length > 0,
   );
+  const artifactNote = useMemo(
+    () => getArtifactNote(overviews, kind),
+    [overviews, kind],
+  );
   const zoomBy = (zoomFactor: number) =>
     setZoomedRange(zoomTimeRange(range, bounds, zoomFactor, cursor.timeMs));
+  const stepCursor = (direction: number) => {
+    const stepMs = (direction * getSpanMs(range)) / CURSOR_STEP_COUNT;
+    const timeMs = clamp(cursor.timeMs + stepMs, bounds.startMs, bounds.endMs);
+    cursor.seekTo(timeMs);
+    if (timeMs < range.startMs || timeMs > range.endMs) {
+      setZoomedRange(zoomTimeRange(range, bounds, 1, timeMs));
+    }
+  };
   // The cursor can leave a zoomed range, which only the overview covers.
   const getCursorValue = (lineIndex: number) =>
     getValueAtTime(lines[lineIndex]?.points ?? [], cursor.timeMs) ??
@@ -116,22 +147,14 @@ export const FlightChartPanel = ({
         onRangeChange={setZoomedRange}
       />
       <View style={styles.footer}>
-        <View accessible style={styles.readout}>
-          <AppText variant="caption" color="textSecondary">
-            {`At ${formatSeconds(cursor.timeMs).text}`}
-          </AppText>
-          {lines.map(({key, label, color}, lineIndex) => (
-            <View key={key} style={styles.readoutRow}>
-              <SeriesSwatch color={color} />
-              <AppText variant="caption" numberOfLines={2} style={styles.label}>
-                {label}
-              </AppText>
-              <AppText variant="bodyStrong">
-                {kind.formatValue(getCursorValue(lineIndex), units).text}
-              </AppText>
-            </View>
-          ))}
-        </View>
+        <CursorReadout
+          timeMs={cursor.timeMs}
+          readings={lines.map((line, lineIndex) => ({
+            ...line,
+            quantity: kind.formatValue(getCursorValue(lineIndex), units),
+          }))}
+          onStep={stepCursor}
+        />
         <View style={styles.zoomButtons}>
           <IconButton
             icon="magnify-minus-outline"
@@ -147,19 +170,12 @@ export const FlightChartPanel = ({
           />
         </View>
       </View>
+      {artifactNote !== null && <FootNote text={artifactNote} />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
   footer: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  readout: {flex: 1},
-  readoutRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-  },
-  label: {maxWidth: '85%'},
   zoomButtons: {flexDirection: 'row', gap: SPACING.sm},
 });

@@ -10,6 +10,12 @@ import {
   type Quantity,
 } from '../../../domain/format';
 import type {UnitSystem} from '../../../domain/settings';
+import {
+  type ArtifactDescriber,
+  describePressureSpikes,
+  describeShocks,
+  describeSpeedDrift,
+} from './describeArtifacts';
 
 export interface ChartKind {
   label: string;
@@ -18,6 +24,7 @@ export interface ChartKind {
   getUnit: (units: UnitSystem) => string;
   convertValue: (value: number, units: UnitSystem) => number;
   formatValue: (value: number | null, units: UnitSystem) => Quantity;
+  describeArtifacts: ArtifactDescriber;
 }
 
 export const ALTITUDE_CHART: ChartKind = {
@@ -26,6 +33,7 @@ export const ALTITUDE_CHART: ChartKind = {
   getUnit: getLengthUnit,
   convertValue: convertFromMeters,
   formatValue: formatHeight,
+  describeArtifacts: describePressureSpikes,
 };
 
 export const VELOCITY_CHART: ChartKind = {
@@ -37,6 +45,7 @@ export const VELOCITY_CHART: ChartKind = {
   getUnit: getSpeedUnit,
   convertValue: convertFromMeters,
   formatValue: formatSpeed,
+  describeArtifacts: describeSpeedDrift,
 };
 
 export const ACCELERATION_CHART: ChartKind = {
@@ -48,6 +57,7 @@ export const ACCELERATION_CHART: ChartKind = {
   getUnit: () => 'g',
   convertValue: valueG => valueG,
   formatValue: formatAcceleration,
+  describeArtifacts: describeShocks,
 };
 
 export const CHART_KINDS = [ALTITUDE_CHART, VELOCITY_CHART, ACCELERATION_CHART];
