@@ -22,7 +22,7 @@ export const mapScenarios: Scenario[] = [
       return MAP;
     },
     interactions: {
-      zoomed: app => app.press('Zoom in'),
+      zoomed: app => app.press('Zoom to the rocket'),
       menu: app => app.press('Map options'),
     },
   },

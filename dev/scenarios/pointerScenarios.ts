@@ -88,6 +88,18 @@ export const pointerScenarios: Scenario[] = [
     },
   },
   {
+    name: 'pointer-crew',
+    description:
+      'A crew member without devices approaches a shared predicted landing',
+    setUp: harness => {
+      const target = {...getPositionFromSite(600, 40), searchRadiusM: 135};
+      harness.services.store.dispatch(enteredTargetChanged(target));
+      walkTo(harness, target, 180);
+      return POINTER;
+    },
+    interactions: {map: app => app.press('Map')},
+  },
+  {
     name: 'pointer-approximate-location',
     description: 'Entered coordinates, with only approximate location allowed',
     setUp: ({phone, services}) => {

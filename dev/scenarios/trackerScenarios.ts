@@ -22,8 +22,19 @@ export const trackerScenarios: Scenario[] = [
     setUp: async harness => getPageRoute((await setUpOnPad(harness)).tracker),
   },
   {
+    name: 'tracker-climbing',
+    description: 'Eight seconds after liftoff',
+    setUp: async harness => {
+      const {tracker} = await setUpOnPad(harness);
+      harness.simulation.launchRocket({devices: [tracker]});
+      await harness.advanceTime(8000);
+      return getPageRoute(tracker);
+    },
+  },
+  {
     name: 'tracker-descending',
-    description: 'Descending, with a predicted landing and a few lost packets',
+    description:
+      'Descending, with a predicted landing and the packet success rate',
     isMainScreen: true,
     setUp: async harness => {
       const {tracker, station} = await setUpDescent(harness, 900);
@@ -54,6 +65,16 @@ export const trackerScenarios: Scenario[] = [
     name: 'tracker-landed',
     description: 'Landed and still heard',
     setUp: async harness => getPageRoute((await setUpLanded(harness)).tracker),
+  },
+  {
+    name: 'tracker-storage-full',
+    description: 'The phone cannot save the track',
+    setUp: async harness => {
+      const {tracker} = await setUpDescent(harness, 900);
+      harness.phone.storage.isFull = true;
+      await harness.advanceTime(5000);
+      return getPageRoute(tracker);
+    },
   },
   {
     name: 'tracker-no-fix',

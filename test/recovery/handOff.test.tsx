@@ -1,10 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type {AppHarness} from '../../dev/harness/AppHarness';
-import {setUpOnPad} from '../../dev/scenarios/recoverySetUp';
+import {setUpOnPad, walkTo} from '../../dev/scenarios/recoverySetUp';
 import {LAUNCH_PAD, LAUNCH_SITE} from '../../dev/simulator/launchSite';
 import {getDistanceM} from '../../src/domain/geo';
 import {parseCoordinates} from '../../src/domain/recovery/parseCoordinates';
+import {getMapProps} from '../support/FakeMapView';
 import {openScreen, pressControl} from '../support/renderApp';
 import {renderScreenAfter} from './renderScreenAfter';
 
@@ -51,11 +52,42 @@ describe('sharing a position', () => {
   });
 });
 
+describe('a pasted prediction', () => {
+  const pastePrediction = async () => {
+    await renderEnterTarget();
+    await submitCoordinates(
+      'Nose cone: predicted landing\n35.35600, -117.80800\nSearch within 135 m',
+    );
+  };
+
+  it('keeps its search radius on the pointer', async () => {
+    await pastePrediction();
+    expect(screen.getByLabelText('Search radius, 135 m')).toBeOnTheScreen();
+  });
+
+  it('is drawn as a prediction on the map', async () => {
+    await pastePrediction();
+    await pressControl('Map');
+    expect(getMapProps().markers).toContainEqual(
+      expect.objectContaining({kind: 'prediction', radiusM: 135}),
+    );
+  });
+});
+
 describe('entering a target', () => {
   it('points to typed coordinates without any device', async () => {
     await renderEnterTarget();
     await submitCoordinates(`35°21'21.6"N 117°48'28.8"W`);
     expect(screen.getByText('1.00 km')).toBeOnTheScreen();
+  });
+
+  it('warns of live charges on the approach', async () => {
+    const {harness} = await renderEnterTarget();
+    await submitCoordinates('35.356, -117.808');
+    expect(screen.queryByText('Charges may still be live')).toBeNull();
+    act(() => walkTo(harness, {lat: 35.356, lon: -117.808}, 60));
+    await harness.advanceTime(1000);
+    expect(screen.getByText('Charges may still be live')).toBeOnTheScreen();
   });
 
   it('keeps the target selected after a look at the map', async () => {

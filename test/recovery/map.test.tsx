@@ -2,7 +2,12 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {AppHarness} from '../../dev/harness/AppHarness';
 import {setUpDescent, setUpOnPad} from '../../dev/scenarios/recoverySetUp';
 import {SHORT_FLIGHT_OPTIONS} from '../../dev/simulator/flight/FlightOptions';
-import {getPositionFromSite, LAUNCH_SITE} from '../../dev/simulator/launchSite';
+import {
+  getPositionFromSite,
+  LAUNCH_PAD,
+  LAUNCH_SITE,
+} from '../../dev/simulator/launchSite';
+import {enteredTargetChanged} from '../../src/core/recovery/recovery.slice';
 import {getBearingDeg, getDistanceM} from '../../src/domain/geo';
 import {TILE_TIMEOUT_MS} from '../../src/screens/Map/useTileStatus';
 import {
@@ -131,6 +136,26 @@ describe('camera', () => {
     );
     await pressControl('Fit everything');
     expect(getMapProps().region).toEqual(region);
+  });
+
+  it('centers on the rocket without a gesture', async () => {
+    await renderScreenAfter(setUpOnPad, 'Map');
+    await pressControl('Zoom to the rocket');
+    expect(getDistanceM(getMapProps().region.center, LAUNCH_PAD)).toBeLessThan(
+      10,
+    );
+  });
+
+  it('leaves a target at another launch site out of the fit', async () => {
+    await renderScreenAfter(async harness => {
+      await setUpOnPad(harness);
+      harness.services.store.dispatch(
+        enteredTargetChanged(getPositionFromSite(80_000, 0)),
+      );
+    }, 'Map');
+    expect(getDistanceM(getMapProps().region.center, LAUNCH_PAD)).toBeLessThan(
+      200,
+    );
   });
 });
 

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {
   setUpDescent,
+  setUpLanded,
   setUpLostInAir,
   setUpOnPad,
 } from '../../dev/scenarios/recoverySetUp';
@@ -69,6 +70,13 @@ describe('tracker page', () => {
     expect(
       screen.getByRole('radio', {name: 'Predicted landing'}),
     ).toBeChecked();
+  });
+
+  it('leads to the review of the landed flight', async () => {
+    const {harness} = await renderScreenAfter(setUpLanded, 'Tracker', TRACKER);
+    await harness.advanceTime(1000);
+    await pressControl('Review flight');
+    expect(screen.getByLabelText(/^GPS apogee/)).toBeOnTheScreen();
   });
 
   it('labels a simulated, relayed position', async () => {

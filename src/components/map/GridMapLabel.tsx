@@ -22,7 +22,6 @@ export const GridMapLabel = ({label}: {label: PlacedLabel}) => {
         variant={label.marker ? 'label' : 'caption'}
         color={getLabelColor(label)}
         numberOfLines={1}
-
         maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
         style={styles.text}>
         {label.text}

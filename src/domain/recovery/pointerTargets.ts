@@ -1,5 +1,5 @@
-import type {GeoPoint} from '../geo';
 import type {TrackerState} from '../tracking/trackerState';
+import type {EnteredTarget} from './enteredTarget';
 import type {SightTarget} from './sightLine';
 import {getTrackerReadout} from './trackerReadout';
 
@@ -15,7 +15,7 @@ export const TARGET_LABELS: Record<PointerTargetKind, string> = {
 export interface PointerTarget {
   kind: PointerTargetKind;
   position: SightTarget;
-  /** Set on a prediction. */
+  /** Set on a prediction, the tracker's own or an entered one. */
   searchRadiusM: number | null;
   /** The age of the fix behind this target once that is old; null for a fixed position. */
   staleAgeMs: number | null;
@@ -61,11 +61,13 @@ export const getTrackerTargets = (
 
 export const getPointerTargets = (
   tracker: TrackerState | null,
-  enteredTarget: GeoPoint | null,
+  enteredTarget: EnteredTarget | null,
   nowMs: number,
 ): PointerTarget[] => [
   ...(tracker ? getTrackerTargets(tracker, nowMs) : []),
-  ...createTarget('entered', enteredTarget),
+  ...createTarget('entered', enteredTarget, {
+    searchRadiusM: enteredTarget?.searchRadiusM ?? null,
+  }),
 ];
 
 /** The user's choice while it exists; otherwise the best place to walk to. */

@@ -12,8 +12,10 @@ import {
 } from '../../components';
 import {enteredTargetChanged} from '../../core/recovery/recovery.slice';
 import {formatCoordinates} from '../../domain/format';
-import type {GeoPoint} from '../../domain/geo';
-import {parseCoordinates} from '../../domain/recovery/parseCoordinates';
+import {
+  type EnteredTarget,
+  parseEnteredTarget,
+} from '../../domain/recovery/enteredTarget';
 import {usePhonePositionWatch} from '../../hooks/recovery/usePhonePositionWatch';
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -23,9 +25,9 @@ import type {ScreenProps} from '../../navigation/routes';
 import {getUserMessage, UserFacingError} from '../../utils/errors';
 import {TargetSummary} from './TargetSummary';
 
-const readTarget = (text: string): {point?: GeoPoint; error?: string} => {
+const readTarget = (text: string): {target?: EnteredTarget; error?: string} => {
   try {
-    return {point: parseCoordinates(text)};
+    return {target: parseEnteredTarget(text)};
   } catch (error) {
     return {error: getUserMessage(error, 'These coordinates cannot be read.')};
   }
@@ -42,20 +44,22 @@ export const EnterTargetScreen = ({
   const [outcome, setOutcome] = useState<'saved' | 'removed' | null>(null);
   usePhonePositionWatch({shouldPrompt: false});
 
+  const savedText = enteredTarget ? formatCoordinates(enteredTarget) : '';
   const form = useFormik({
-    initialValues: {
-      text: enteredTarget ? formatCoordinates(enteredTarget) : '',
-    },
+    initialValues: {text: savedText},
     validate: ({text}) => {
       const {error} = readTarget(text);
       return error === undefined ? {} : {text: error};
     },
     onSubmit: ({text}) => {
-      dispatch(enteredTargetChanged(parseCoordinates(text)));
+      // The prefilled text lacks the saved target's search radius.
+      if (text !== savedText) {
+        dispatch(enteredTargetChanged(parseEnteredTarget(text)));
+      }
       setOutcome('saved');
     },
   });
-  const {point} = readTarget(form.values.text);
+  const {target} = readTarget(form.values.text);
   const leaveGuard = useLeaveGuard(form.dirty && outcome === null);
   // Runs after the render that lifts the leave guard.
   useEffect(() => {
@@ -100,7 +104,7 @@ export const EnterTargetScreen = ({
           submitBehavior="blurAndSubmit"
           onSubmitEditing={() => form.handleSubmit()}
         />
-        {point && <TargetSummary point={point} />}
+        {target && <TargetSummary target={target} />}
         <ButtonRow>
           <PillButton
             label="Paste"

@@ -6,7 +6,7 @@ import {
   formatDistance,
   spellCompassPoint,
 } from '../../domain/format';
-import type {GeoPoint} from '../../domain/geo';
+import type {EnteredTarget} from '../../domain/recovery/enteredTarget';
 import {ORIGIN_LABELS} from '../../domain/recovery/origin';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 
@@ -14,25 +14,32 @@ import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 const MAX_PLAUSIBLE_DISTANCE_M = 200_000;
 
 /** Shows how the text was read, so that a typing mistake is seen before the walk. */
-export const TargetSummary = ({point}: {point: GeoPoint}) => {
+export const TargetSummary = ({target}: {target: EnteredTarget}) => {
   const units = useUnits();
   const sightLine = useAppSelector(
-    state => selectSightLine(state, point),
+    state => selectSightLine(state, target),
     shallowEqual,
   );
-  const title = `Read as ${formatCoordinates(point)}`;
-  if (sightLine === null) {
-    return <Banner tone="good" title={title} />;
-  }
-  const {distanceM, bearingDeg, originKind} = sightLine;
-  const direction = `${formatDistance(distanceM, units).text} ${spellCompassPoint(bearingDeg)} ${ORIGIN_LABELS[originKind]}.`;
-  return distanceM > MAX_PLAUSIBLE_DISTANCE_M ? (
+  const coordinates = formatCoordinates(target);
+  const message = sightLine
+    ? `${coordinates} is ${formatDistance(sightLine.distanceM, units).text} ${spellCompassPoint(sightLine.bearingDeg)} ${ORIGIN_LABELS[sightLine.originKind]}.`
+    : coordinates;
+  // A banner announces each new title, so the titles hold no typed digits.
+  return sightLine && sightLine.distanceM > MAX_PLAUSIBLE_DISTANCE_M ? (
     <Banner
       tone="caution"
-      title={title}
-      message={`${direction} That is a long way: check the minus signs and the order.`}
+      title="That is a long way"
+      message={`${message} Check the minus signs and the order.`}
     />
   ) : (
-    <Banner tone="good" title={title} message={direction} />
+    <Banner
+      tone="good"
+      title={
+        target.searchRadiusM === undefined
+          ? 'Position recognized'
+          : 'Predicted landing recognized'
+      }
+      message={message}
+    />
   );
 };

@@ -101,17 +101,25 @@ export const TelemetryStrip = ({
       )}
       <ButtonRow>
         {fix && <SharePositionButton trackerSerial={trackerSerial} />}
-        <PillButton
-          label="Pointer"
-          icon="navigation"
-          onPress={() =>
-            navigation.navigate(
-              'Pointer',
-              {trackerSerial},
-              {pop: true, merge: true},
-            )
-          }
-        />
+        {fix || enteredTarget ? (
+          <PillButton
+            label="Pointer"
+            icon="navigation"
+            onPress={() =>
+              navigation.navigate(
+                'Pointer',
+                {trackerSerial},
+                {pop: true, merge: true},
+              )
+            }
+          />
+        ) : (
+          <PillButton
+            label="Enter coordinates"
+            icon="flag-outline"
+            onPress={() => navigation.navigate('EnterTarget', {trackerSerial})}
+          />
+        )}
       </ButtonRow>
     </>
   );

@@ -14,11 +14,16 @@ import {
 } from '../../core/tracking/tracking.selectors';
 import {formatAge, formatDuration} from '../../domain/format';
 import type {GeoPoint} from '../../domain/geo';
+import type {EnteredTarget} from '../../domain/recovery/enteredTarget';
 import {getTrackerReadout} from '../../domain/recovery/trackerReadout';
 import type {TrackerState} from '../../domain/tracking/trackerState';
 
+const TARGET_MARKER_ID = 'target';
+
 const shortenName = (name: string): string =>
   truncate(name, {length: 16, omission: '…'});
+
+const getTrackerMarkerId = (serial: number): string => `tracker-${serial}`;
 
 const createMarker = (
   position: GeoPoint | null | undefined,
@@ -34,6 +39,21 @@ const createMarker = (
       ]
     : [];
 
+const createTargetMarker = (target: EnteredTarget | null): MapMarker[] => {
+  const radiusM = target?.searchRadiusM;
+  return createMarker(
+    target,
+    radiusM === undefined
+      ? {id: TARGET_MARKER_ID, kind: 'target', label: 'Target'}
+      : {
+          id: TARGET_MARKER_ID,
+          kind: 'prediction',
+          label: 'Shared prediction',
+          radiusM,
+        },
+  );
+};
+
 const selectTrackerMarkers = (
   state: RootState,
   tracker: TrackerState,
@@ -47,7 +67,7 @@ const selectTrackerMarkers = (
   const isStale = staleAgeMs !== null;
   return [
     ...createMarker(track.lastFix, {
-      id: `tracker-${serial}`,
+      id: getTrackerMarkerId(serial),
       kind: 'tracker',
       label: isStale ? `${name} · ${formatAge(staleAgeMs)}` : name,
       isStale,
@@ -89,11 +109,7 @@ export const selectMapMarkers = (
     kind: 'pad',
     label: 'Pad',
   }),
-  ...createMarker(state.recovery.enteredTarget, {
-    id: 'target',
-    kind: 'target',
-    label: 'Target',
-  }),
+  ...createTargetMarker(state.recovery.enteredTarget),
   ...createMarker(selectPhonePosition(state), {
     id: 'phone',
     kind: 'phone',
@@ -107,3 +123,12 @@ export const selectMapMarkers = (
     }),
   ),
 ];
+
+/** The displayed tracker's marker, else the entered target's. */
+export const findDestinationMarker = (
+  markers: MapMarker[],
+  displayed: TrackerState | null,
+): MapMarker | undefined =>
+  markers.find(
+    ({id}) => displayed && id === getTrackerMarkerId(displayed.serial),
+  ) ?? markers.find(({id}) => id === TARGET_MARKER_ID);

@@ -19,9 +19,11 @@ import type {UnitSystem} from '../../domain/settings';
 import {getLinkState} from '../../domain/tracking/radioLink';
 import type {TrackerView} from '../../hooks/recovery/useTrackerView';
 import {useUnits} from '../../hooks/storeHooks';
+import {LIVE_CHARGES_WARNING} from '../shared/recovery/liveChargesWarning';
 import {LocationNotice} from '../shared/recovery/LocationNotice';
 import {LostInAirBanner} from '../shared/recovery/LostInAirBanner';
 import {PointerHero} from './PointerHero';
+import {CoarsePositionNotice, NoCompassNotice} from './PointerNotices';
 import {SignalTrendRow} from './SignalTrendRow';
 import {useHeading} from './useHeading';
 
@@ -51,11 +53,14 @@ const useIsNear = (sightLine: SightLine): boolean => {
 };
 
 /** Null for a rocket that is flying overhead. */
-const getNearMessage = ({kind}: PointerTarget, view: TrackerView | null) => {
+const getNearMessage = (
+  {kind, searchRadiusM}: PointerTarget,
+  view: TrackerView | null,
+) => {
   if (kind === 'rocket' && view && isAirborne(view.readout.phase)) {
     return view.readout.isLostInAir ? 'It was last seen above here' : null;
   }
-  return NEAR_MESSAGES[kind];
+  return NEAR_MESSAGES[searchRadiusM === null ? kind : 'prediction'];
 };
 
 /** Elevation and height describe the rocket; a prediction has its search radius instead. */
@@ -92,7 +97,12 @@ export const PointerGuidance = ({
   const nearMessage = useIsNear(sightLine)
     ? getNearMessage(target, view)
     : null;
+  // Entered coordinates have no track that could remember a dismissed dialog.
+  const isChargeWarningDue =
+    target.kind === 'entered' &&
+    isApproaching(sightLine, target.searchRadiusM ?? 0);
   const hasNotice =
+    isChargeWarningDue ||
     heading.isCompassUnavailable ||
     isPositionTooCoarse(sightLine) ||
     sightLine.originKind !== 'phone' ||
@@ -112,28 +122,13 @@ export const PointerGuidance = ({
       nearMessage={nearMessage}
       isCompact={hasNotice}
       units={units}>
+      {isChargeWarningDue && <Banner tone="danger" {...LIVE_CHARGES_WARNING} />}
       {view && <LostInAirBanner view={view} />}
       {heading.isCompassUnavailable && nearMessage === null && (
-        <Banner
-          tone="info"
-          icon={heading.trueDeg === null ? 'compass-off-outline' : 'walk'}
-          title={
-            heading.trueDeg === null ? 'No compass' : 'Steering by your walk'
-          }
-          message={
-            heading.trueDeg === null
-              ? 'North is up on the dial. Start walking to get an arrow.'
-              : 'Hold the phone straight ahead and keep moving.'
-          }
-        />
+        <NoCompassNotice isWalking={heading.trueDeg !== null} />
       )}
       {isPositionTooCoarse(sightLine) && (
-        <Banner
-          tone="caution"
-          icon="map-marker-radius-outline"
-          title={`Your position may be off by ${formatDistance(sightLine.combinedErrorM, units).text}`}
-          message="Allow precise location in Settings, and stand under open sky."
-        />
+        <CoarsePositionNotice errorM={sightLine.combinedErrorM} />
       )}
       {isClosingIn &&
         link &&

@@ -15,7 +15,6 @@ import {
   formatDistance,
   spellCompassPoint,
 } from '../../domain/format';
-
 import {ORIGIN_LABELS} from '../../domain/recovery/origin';
 import {formatTurn, getTurnDeg} from '../../domain/recovery/pointer';
 import {
@@ -76,6 +75,7 @@ export const PointerHero = ({
   const mode = isNear ? 'near' : directionMode;
   useChangeAnnouncement(nearMessage ?? 'Follow the pointer');
   const {staleAgeMs} = target;
+  const isPrediction = target.searchRadiusM !== null;
   const dialTextProps = {
     variant: 'hero',
     fontSize: dialSize / (isNear ? 10 : 6),
@@ -108,7 +108,9 @@ export const PointerHero = ({
           align="center"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {upperFirst(ORIGIN_LABELS[sightLine.originKind])} to the{' '}
-          {TARGET_LABELS[target.kind].toLowerCase()}
+          {TARGET_LABELS[
+            isPrediction ? 'prediction' : target.kind
+          ].toLowerCase()}
           {staleAgeMs !== null && ` · ${formatElapsedTime(staleAgeMs)} old`}
         </AppText>
       </View>
@@ -117,7 +119,7 @@ export const PointerHero = ({
         mode={mode}
         bearingDeg={sightLine.bearingDeg}
         headingDeg={heading.animatedDeg}
-        isPrediction={target.kind === 'prediction'}>
+        isPrediction={isPrediction}>
         {mode === 'rose' && (
           <QuantityText
             quantity={formatBearing(sightLine.bearingDeg)}

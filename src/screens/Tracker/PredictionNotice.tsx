@@ -29,9 +29,11 @@ export const PredictionNotice = ({view}: {view: TrackerView}) => {
     <>
       {prediction && (
         <View accessible style={styles.row}>
-          <Icon name="close-circle-outline" size={18} color="prediction" />
+          <Icon name="map-marker-radius-outline" size={18} color="prediction" />
           <AppText variant="label" color="prediction" style={styles.text}>
-            Predicted landing{' '}
+            {view.readout.staleAgeMs === null
+              ? 'Predicted landing'
+              : 'Last prediction'}{' '}
             {sightLine
               ? `${formatDistance(sightLine.distanceM, units).text} ${getCompassPoint(sightLine.bearingDeg)}`
               : formatCoordinates(prediction)}

@@ -101,7 +101,7 @@ const WaitingHero = ({view, readiness, children}: TrackerHeroProps) => (
     <AppText color="textSecondary" align="center">
       {view
         ? 'The tracker has no GPS position yet. Give it a few minutes under open sky.'
-        : 'No tracker heard yet. A tracker appears once it is switched on and on the ground station’s channel.'}
+        : 'Your tracker has not been heard yet. Switch it on, on the ground station’s channel.'}
     </AppText>
     {view && <TrackerSourcePills tracker={view.tracker} />}
   </Hero>

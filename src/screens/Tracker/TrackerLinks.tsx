@@ -1,27 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {type LinkTile, LinkTileRow} from '../../components';
-import {selectFirmwareNotice} from '../../core/transfers/transfers.selectors';
+import {selectFlights} from '../../core/flights/flights.selectors';
 import type {Device} from '../../domain/devices/device';
 import {useAppSelector} from '../../hooks/storeHooks';
 import type {AppNavigation} from '../../navigation/routes';
+import {useFirmwareBadge} from '../shared/transfers/useFirmwareBadge';
 
 interface TrackerLinksProps {
   /** Null for a tracker that was only heard by radio, and while monitoring, which is read-only. */
   device: Device | null;
   groundStationId: string | undefined;
+  trackId: string | null;
 }
-
-const FIRMWARE_BADGES = {
-  available: 'New',
-  updating: 'Updating',
-  interrupted: 'Stopped',
-};
 
 const useDeviceLinks = (device: Device | null): LinkTile[] => {
   const {navigate} = useNavigation<AppNavigation>();
-  const firmwareNotice = useAppSelector(
-    state => device && selectFirmwareNotice(state, device.id),
-  );
+  const firmwareBadge = useFirmwareBadge(device?.id);
   if (device === null) {
     return [];
   }
@@ -50,15 +44,40 @@ const useDeviceLinks = (device: Device | null): LinkTile[] => {
     {
       icon: 'update',
       label: 'Firmware',
-      badge: firmwareNotice ? FIRMWARE_BADGES[firmwareNotice] : undefined,
+      badge: firmwareBadge,
       onPress: () => navigate('Firmware', params),
     },
   ];
 };
 
-export const TrackerLinks = ({device, groundStationId}: TrackerLinksProps) => {
+/** Empty until the track has been saved as a flight. */
+const useReviewLinks = (trackId: string | null): LinkTile[] => {
+  const {navigate} = useNavigation<AppNavigation>();
+  const flightId = useAppSelector(
+    state =>
+      selectFlights(state).find(
+        ({source}) => source.type === 'liveTrack' && source.trackId === trackId,
+      )?.id,
+  );
+  return flightId === undefined
+    ? []
+    : [
+        {
+          icon: 'chart-bell-curve',
+          label: 'Review flight',
+          onPress: () => navigate('FlightReview', {flightId}),
+        },
+      ];
+};
+
+export const TrackerLinks = ({
+  device,
+  groundStationId,
+  trackId,
+}: TrackerLinksProps) => {
   const {navigate} = useNavigation<AppNavigation>();
   const deviceLinks = useDeviceLinks(device);
+  const reviewLinks = useReviewLinks(trackId);
   const stationLinks: LinkTile[] =
     groundStationId === undefined
       ? []
@@ -70,6 +89,6 @@ export const TrackerLinks = ({device, groundStationId}: TrackerLinksProps) => {
               navigate('ChannelList', {deviceId: groundStationId}, {pop: true}),
           },
         ];
-  const links = [...stationLinks, ...deviceLinks];
+  const links = [...reviewLinks, ...stationLinks, ...deviceLinks];
   return links.length > 0 && <LinkTileRow links={links} />;
 };

@@ -11,9 +11,9 @@ import {usePhonePositionWatch} from '../../hooks/recovery/usePhonePositionWatch'
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import type {ScreenProps} from '../../navigation/routes';
-import {TapZone} from '../shared/readiness/TapZone';
 import {BatteryTypePrompt} from '../shared/devices/BatteryTypePrompt';
 import {ClockSyncNotice} from '../shared/radio';
+import {TapZone} from '../shared/readiness/TapZone';
 import {useGoForLaunchTap} from '../shared/readiness/useGoForLaunchTap';
 import {VerdictSummary} from '../shared/readiness/VerdictSummary';
 import {SpeechEngineNotice} from '../shared/voice/SpeechEngineNotice';
@@ -101,15 +101,12 @@ export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
         {isStationPage && <GroundStationCard deviceId={deviceId} />}
       </TapZone>
       <SpeechEngineNotice />
-      <BatteryTypePrompt
-        deviceId={deviceId}
-        batteryV={isStationPage ? null : view?.tracker.lastPacket.batteryV}
-      />
-
+      <BatteryTypePrompt deviceId={deviceId} />
       {!hasClockWarning && <ClockSyncNotice deviceId={deviceId} />}
       <TrackerLinks
         device={isMonitoring ? null : device}
         groundStationId={groundStationId}
+        trackId={view?.tracker.trackId ?? null}
       />
     </ScreenLayout>
   );

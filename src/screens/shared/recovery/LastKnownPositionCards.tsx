@@ -3,7 +3,7 @@ import {shallowEqual} from 'react-redux';
 import {selectSightLine} from '../../../core/recovery/origin.selectors';
 import {selectUnrecoveredTrackers} from '../../../core/tracking/tracking.selectors';
 import {formatAge} from '../../../domain/format';
-import type {GeoPoint} from '../../../domain/geo';
+import type {EnteredTarget} from '../../../domain/recovery/enteredTarget';
 import {describePhase} from '../../../domain/recovery/trackerReadout';
 import type {TrackerState} from '../../../domain/tracking/trackerState';
 import {usePhonePositionWatch} from '../../../hooks/recovery/usePhonePositionWatch';
@@ -37,7 +37,7 @@ const TrackerCard = ({tracker}: {tracker: TrackerState}) => {
   );
 };
 
-const EnteredTargetCard = ({target}: {target: GeoPoint}) => {
+const EnteredTargetCard = ({target}: {target: EnteredTarget}) => {
   const navigation = useNavigation<AppNavigation>();
   const sightLine = useAppSelector(
     state => selectSightLine(state, target),
@@ -46,7 +46,9 @@ const EnteredTargetCard = ({target}: {target: GeoPoint}) => {
   usePhonePositionWatch({shouldPrompt: false});
   return (
     <PositionCard
-      heading="Target"
+      heading={
+        target.searchRadiusM === undefined ? 'Target' : 'Shared prediction'
+      }
       position={target}
       sightLine={sightLine}
       description="Coordinates you entered"

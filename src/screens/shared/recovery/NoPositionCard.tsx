@@ -12,7 +12,7 @@ export const NoPositionCard = ({trackerSerial}: {trackerSerial?: number}) => {
         message="It appears when your tracker has a GPS fix and is heard. If someone else has the position, enter it here."
         action={{
           label: 'Enter coordinates',
-          icon: 'form-textbox',
+          icon: 'flag-outline',
           onPress: () => navigation.navigate('EnterTarget', {trackerSerial}),
         }}
       />
