@@ -8,15 +8,28 @@ import {
 import {startTracking} from './trackingSetup';
 
 describe('packets that were buffered during a stall', () => {
-  it('keep the age of their fix', async () => {
-    const {harness, tracker, station, getTracker, getNowMs} =
-      await startTracking();
+  const loseTrackerDuringStall = async () => {
+    const setup = await startTracking();
+    const {harness, tracker, station} = setup;
     station.stallNotifications(60_000);
     await harness.advanceTime(20_000);
     tracker.stopPackets();
     await harness.advanceTime(41_000);
+    return setup;
+  };
 
-    expect(getFixAgeMs(getTracker(), getNowMs())).toBeGreaterThan(41_000);
+  it('keep the age of their fix', async () => {
+    const {getTracker, getNowMs} = await loseTrackerDuringStall();
+
+    const ageMs = getFixAgeMs(getTracker(), getNowMs());
+    expect(ageMs).toBeGreaterThan(41_000);
+    expect(ageMs).toBeLessThan(44_000);
+  });
+
+  it('do not revive a link that was lost meanwhile', async () => {
+    const {getTracker, getNowMs} = await loseTrackerDuringStall();
+
+    expect(getLinkState(getTracker().link, getNowMs())).toBe('lost');
   });
 
   it('end in a fresh position when the tracker is still heard', async () => {

@@ -15,16 +15,16 @@ import type {DeviceMessage} from '../../protocol/messages';
 import {Emitter} from '../../utils/Emitter';
 import type {MonotonicClock} from '../time/MonotonicClock';
 import {DisconnectedError} from './commandErrors';
+import {DeliveryDelayEstimator} from './DeliveryDelayEstimator';
 import {DeviceChannel} from './DeviceChannel';
 import {readIdentity} from './readIdentity';
-import {StatusTimeEstimator} from './StatusTimeEstimator';
 
 /** An identified device. A reconnect creates a new one. */
 export interface DeviceConnection {
   deviceId: string;
   identity: DeviceIdentity;
   channel: DeviceChannel;
-  statusTimes: StatusTimeEstimator;
+  delivery: DeliveryDelayEstimator;
 }
 
 export interface ReceivedMessage {
@@ -142,7 +142,7 @@ export class ConnectionManager {
         deviceId: getDeviceId(identity),
         identity,
         channel,
-        statusTimes: new StatusTimeEstimator(this.clock),
+        delivery: new DeliveryDelayEstimator(this.clock),
       };
       this.registerConnection(connection, target);
       earlyMessages.forEach(early => this.routeMessage({connection, ...early}));
@@ -216,10 +216,8 @@ export class ConnectionManager {
       return;
     }
     if (message.type === 'config' && message.section === 'status') {
-      const sentAtMs = connection.statusTimes.estimateSendTime(
-        message.value.gpsTimeMs,
-        receivedAtMs,
-      );
+      connection.delivery.addStatus(message.value.gpsTimeMs, receivedAtMs);
+      const sentAtMs = receivedAtMs - connection.delivery.delayMs;
       const status = {...message.value, sentAtMs};
       this.store.dispatch(statusReceived({deviceId, status}));
     }

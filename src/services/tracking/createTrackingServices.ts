@@ -52,7 +52,7 @@ export const createTrackingServices = (
   let subscriptions: Unsubscribe[] = [];
 
   const handleMessage = ({
-    connection: {deviceId},
+    connection: {deviceId, delivery},
     message,
     receivedAtMs,
   }: ReceivedMessage) => {
@@ -61,9 +61,10 @@ export const createTrackingServices = (
     }
     const {packet} = message;
     const serial = packet.trackerSerial;
-    const received = describeReception(context, deviceId, packet, receivedAtMs);
+    const heardAtMs = receivedAtMs - delivery.delayMs;
+    const received = describeReception(context, deviceId, packet, heardAtMs);
     if (packet.radio && isMonitoredChannel(deviceId, packet.radio)) {
-      recorder.recordPacket('monitored', received, receivedAtMs);
+      recorder.recordPacket('monitored', received, heardAtMs);
       return;
     }
     const previousTrack = recorder.getRealTrack(serial);
@@ -71,7 +72,7 @@ export const createTrackingServices = (
     recorder.recordPacket(
       packet.isSimulated ? 'simulated' : 'real',
       received,
-      receivedAtMs,
+      heardAtMs,
     );
     ownership.checkReturnToUse(serial, previousTrack);
   };
