@@ -33,12 +33,17 @@ describe('landing prediction', () => {
     expect(requirePrediction(series).timeToLandingS).toBeCloseTo(45);
   });
 
-  it('covers a main parachute that opens after the link is lost', () => {
-    const series = climb().move(34, -25, 6);
-    const prediction = requirePrediction(series);
-    const landing = series.skip(25, -6, 6).position;
-    expect(getDistanceM(prediction, landing)).toBeLessThan(prediction.radiusM);
-  });
+  it.each([25, 17])(
+    'covers a main parachute that opens after the link is lost at %i m/s',
+    drogueRateMps => {
+      const series = climb().move(850 / drogueRateMps, -drogueRateMps, 6);
+      const prediction = requirePrediction(series);
+      const landing = series.skip(25, -6, 6).position;
+      expect(getDistanceM(prediction, landing)).toBeLessThan(
+        prediction.radiusM,
+      );
+    },
+  );
 
   it('shrinks its circle toward the ground', () => {
     const series = climb().move(50, -10, 5);

@@ -17,8 +17,8 @@ const MIN_DESCENT_RATE_MPS = 3;
 const WIND_ERROR_RATIO = 0.5;
 const WIND_ERROR_MPS = 2;
 const GPS_ERROR_M = 15;
-/** A faster rocket is under its drogue, and a main parachute can still add drift. */
-const MAX_MAIN_DESCENT_RATE_MPS = 18;
+/** Main parachutes are sized for under 10 m/s. A faster rocket is under its drogue, and a main can still add drift. */
+const MAX_MAIN_DESCENT_RATE_MPS = 12;
 /** The time that a main parachute at 150 m adds to the descent. */
 const TYPICAL_MAIN_DELAY_S = 20;
 
