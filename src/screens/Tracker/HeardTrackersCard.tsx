@@ -7,6 +7,7 @@ import {
 } from '../../components';
 import {
   selectFollowedSerial,
+  selectIsFollowedTrackerAmbiguous,
   selectOwnTrackers,
   selectStrangerTrackers,
 } from '../../core/tracking/tracking.selectors';
@@ -64,6 +65,9 @@ export const HeardTrackersCard = () => {
   const followedSerial = useAppSelector(selectFollowedSerial);
   const ownTrackers = useAppSelector(selectOwnTrackers);
   const strangers = useAppSelector(selectStrangerTrackers);
+  const isAmbiguous = useAppSelector(selectIsFollowedTrackerAmbiguous);
+  const isUnconfirmed = (serial: number) =>
+    isAmbiguous && serial === followedSerial;
   const trackers = [...ownTrackers, ...strangers].filter(
     ({link, serial}) => link !== null || serial === followedSerial,
   );
@@ -74,8 +78,13 @@ export const HeardTrackersCard = () => {
           <TrackerRow
             key={tracker.serial}
             tracker={tracker}
-            isOwn={ownTrackers.includes(tracker)}
-            isFollowed={tracker.serial === followedSerial}
+            isOwn={
+              ownTrackers.includes(tracker) && !isUnconfirmed(tracker.serial)
+            }
+            isFollowed={
+              tracker.serial === followedSerial &&
+              !isUnconfirmed(tracker.serial)
+            }
           />
         ))}
       </Card>
