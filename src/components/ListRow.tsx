@@ -8,10 +8,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   left?: ReactNode;
-  /** Inside the pressable area: a chevron, a value or a status. */
+  /** A chevron, a value or a status. */
   right?: ReactNode;
-  /** Outside the pressable area: a button of its own. */
-  control?: ReactNode;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -21,7 +19,6 @@ export const ListRow = ({
   subtitle,
   left,
   right,
-  control,
   onPress,
   children,
 }: ListRowProps) => {
@@ -40,17 +37,12 @@ export const ListRow = ({
       {right}
     </>
   );
-  return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {control}
-    </View>
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
   );
 };
 
@@ -66,9 +58,7 @@ export const DetailRow = ({label, value}: {label: string; value: string}) => (
 );
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  content: {
-    flex: 1,
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

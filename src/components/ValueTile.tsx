@@ -32,19 +32,25 @@ export const ValueTile = ({tone, ...reading}: Reading & {tone?: Tone}) => {
   const {label, quantity, ageMs = null} = reading;
   return (
     <View accessible aria-label={describeReading(reading)} style={styles.tile}>
-      <AppText color="textSecondary" align="center" style={styles.smallText}>
-        {label}
-      </AppText>
+      {/* The value comes last, so that the values of a row stay on one line. */}
+      <View>
+        <AppText color="textSecondary" align="center" style={styles.smallText}>
+          {label}
+        </AppText>
+        {ageMs !== null && (
+          <AppText
+            color="textSecondary"
+            align="center"
+            style={styles.smallText}>
+            {formatAge(ageMs)}
+          </AppText>
+        )}
+      </View>
       <QuantityText
         quantity={quantity}
         color={ageMs === null ? (tone ?? 'text') : 'textSecondary'}
         maxWidth={tileWidth - 2 * TILE_PADDING}
       />
-      {ageMs !== null && (
-        <AppText color="textSecondary" align="center" style={styles.smallText}>
-          {formatAge(ageMs)}
-        </AppText>
-      )}
     </View>
   );
 };
