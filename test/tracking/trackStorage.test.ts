@@ -42,6 +42,21 @@ describe('after an app kill', () => {
     expect(getTracker().link).toBeNull();
   });
 
+  it('ages a restored fix by GPS time when the clock was set back', async () => {
+    const {harness, station, getTracker, getNowMs, restartOutOfRange} =
+      await startTracking();
+    harness.phone.clock.wallClockErrorMs = 3_600_000;
+    await harness.advanceTime(3000);
+    station.setInRange(false);
+    await harness.advanceTime(600_000);
+    harness.phone.clock.wallClockErrorMs = 0;
+    await restartOutOfRange();
+    expect((getFixAgeMs(getTracker(), getNowMs()) ?? 0) / 60_000).toBeCloseTo(
+      10,
+      0,
+    );
+  });
+
   it('continues a flight in the same file after a half-written append', async () => {
     const {harness, getTracker, readTrack, listTrackFiles} =
       await startTracking();

@@ -50,6 +50,15 @@ export const updateTrackerState = (
   };
 };
 
+/** A reception time after `nowMs` means that the phone's clock was set back since; the GPS time is then used. */
+const getRestoredFixTimeMs = (
+  {receivedAt, fixAgeMs, packet}: ReceivedPacket,
+  nowMs: number,
+): number =>
+  receivedAt > nowMs
+    ? Math.min(packet.fixTimeMs ?? nowMs, nowMs)
+    : receivedAt - fixAgeMs;
+
 /** Stored Unix times serve as monotonic times, because that clock starts at the Unix time of the launch. */
 export const restoreTrackerState = (
   trackId: string,
@@ -65,9 +74,7 @@ export const restoreTrackerState = (
       track,
       lastPacket: lastPacket.packet,
       lastPacketAtMs: Math.min(lastPacket.receivedAt, nowMs),
-      lastFixAtMs:
-        lastFixPacket &&
-        Math.min(lastFixPacket.receivedAt, nowMs) - lastFixPacket.fixAgeMs,
+      lastFixAtMs: lastFixPacket && getRestoredFixTimeMs(lastFixPacket, nowMs),
       isPacketRestored: true,
       isFixRestored: true,
       goodFixCount: 0,
