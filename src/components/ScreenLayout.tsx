@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   createThemedStyles,
@@ -22,6 +22,14 @@ interface ScreenLayoutProps extends ScreenHeaderProps {
   footer?: ReactNode;
   children?: ReactNode;
 }
+
+const TOP_PADDING = HEADER_OVERLAP + SPACING.md;
+
+/** For the FlatList of a `fixed` layout. It takes over the layout's padding, so that its rows scroll under the header. */
+export const SCREEN_LIST_PROPS = StyleSheet.create({
+  style: {margin: -SCREEN_MARGIN, marginTop: -TOP_PADDING},
+  contentContainerStyle: {padding: SCREEN_MARGIN, paddingTop: TOP_PADDING},
+});
 
 export const ScreenLayout = ({
   mode = 'scroll',
@@ -74,7 +82,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: SCREEN_MARGIN,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  content: {paddingTop: HEADER_OVERLAP + SPACING.md},
+  content: {paddingTop: TOP_PADDING},
   footer: {
     paddingTop: SCREEN_MARGIN,
     borderTopWidth: 1,
