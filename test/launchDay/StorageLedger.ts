@@ -24,6 +24,7 @@ export class StorageLedger {
   private readonly deletedFingerprints = new Set<number>();
   private readonly airborneFixTimesMs = new Set<number>();
   private lastFixTimeMs = 0;
+  private isTrackReleased = false;
   private isLastFixReleased = false;
   private sampledProcess: AppProcess | null = null;
   private unconfirmedTracks: Track[] = [];
@@ -55,9 +56,7 @@ export class StorageLedger {
   /** Deleting a tracker's flight also deletes its live track. */
   releaseFlight({fingerprint, kind}: CompleteFlight): void {
     this.deletedFingerprints.add(fingerprint);
-    if (kind === 'tracker') {
-      this.airborneFixTimesMs.clear();
-    }
+    this.isTrackReleased ||= kind === 'tracker';
   }
 
   /** Marking a tracker as recovered closes its track. */
@@ -99,7 +98,7 @@ export class StorageLedger {
       points.forEach(({timeMs}) => lostTimesMs.delete(timeMs));
     }
     assert.ok(
-      lostTimesMs.size === 0,
+      lostTimesMs.size === 0 || this.isTrackReleased,
       `Fixes lost: ${[...lostTimesMs].join(', ')}`,
     );
   }

@@ -131,6 +131,7 @@ export class ConnectionManager {
     const stopHoldingMessages = channel.messages.subscribe(message =>
       earlyMessages.push({message, receivedAtMs: this.clock.getMonotonicMs()}),
     );
+    const {totalJumpMs} = this.clock;
     this.setUnconnectedState(target.savedDeviceId, 'connecting');
     try {
       await channel.open(this.deviceLink, target.bluetoothId);
@@ -145,7 +146,13 @@ export class ConnectionManager {
         delivery: new DeliveryDelayEstimator(this.clock),
       };
       this.registerConnection(connection, target);
-      earlyMessages.forEach(early => this.routeMessage({connection, ...early}));
+      // A sample or status from before a clock jump would set the delay baseline, and date all later ones as late.
+      const hasClockJumped = this.clock.totalJumpMs !== totalJumpMs;
+      earlyMessages
+        .filter(
+          ({message}) => !hasClockJumped || message.type === 'trackerPacket',
+        )
+        .forEach(early => this.routeMessage({connection, ...early}));
       return connection;
     } catch (error) {
       await channel.close();
