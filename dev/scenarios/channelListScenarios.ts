@@ -62,7 +62,7 @@ export const channelListScenarios: Scenario[] = [
       await scanAllChannels(harness, station);
       return openChannelList(station);
     },
-    interactions: {'active-only': app => app.press('Active channels only')},
+    interactions: {'all-channels': app => app.press('Active channels only')},
   },
   {
     name: 'channel-list-quiet',
@@ -73,7 +73,6 @@ export const channelListScenarios: Scenario[] = [
       await scanAllChannels(harness, station);
       return openChannelList(station);
     },
-    interactions: {'active-only': app => app.press('Active channels only')},
   },
   {
     name: 'channel-list-original',

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {DOUBLE_TAP_GUARD_MS} from '../../src/hooks/useDoubleTapGuard';
+import {DOUBLE_TAP_GUARD_MS} from '../../src/components/useDoubleTapGuard';
 import {renderFlightComputer} from '../flightComputer/renderFlightComputer';
 import {pressControl} from '../support/renderApp';
 

@@ -1,6 +1,6 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {DOUBLE_TAP_GUARD_MS} from '../../src/hooks/useDoubleTapGuard';
+import {DOUBLE_TAP_GUARD_MS} from '../../src/components/useDoubleTapGuard';
 import {LIGHT_COLORS} from '../../src/theme';
 import {openScreen, pressControl} from '../support/renderApp';
 import {renderFlightComputer} from './renderFlightComputer';

@@ -32,15 +32,23 @@ const setUpScanned = async (generations = {}) => {
 };
 
 describe('Channel list', () => {
-  test('the filter leaves the active channels of the selected plan', async () => {
+  test('lists only the active channels of the selected plan after a scan', async () => {
     const {station, showScreen} = await setUpScanned();
     await showScreen('ChannelList', station);
     await pressControl('Plan B', 'radio');
-    await pressControl('Active channels only', 'switch');
     expect(
       screen.getAllByRole('button', {name: /^Monitor channel/}),
     ).toHaveLength(1);
     expect(screen.getByText('Tracker #3981')).toBeOnTheScreen();
+  });
+
+  test('lists the free channels too with the filter off', async () => {
+    const {station, showScreen} = await setUpScanned();
+    await showScreen('ChannelList', station);
+    await pressControl('Active channels only', 'switch');
+    expect(
+      screen.getByRole('button', {name: 'Monitor channel 1, Free'}),
+    ).toBeOnTheScreen();
   });
 
   test('mounts only part of the 240 rows', async () => {

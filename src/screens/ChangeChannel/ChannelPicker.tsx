@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import {
   CHANNEL_PLAN_DETAILS,
+  type ChannelPlan,
   formatRadioChannel,
 } from '../../domain/radio/channelPlans';
 import {SPACING} from '../../theme';
@@ -21,6 +22,12 @@ interface Props {
   /** Warnings about the chosen channel. */
   children: ReactNode;
 }
+
+const PLAN_DESCRIPTIONS: Record<ChannelPlan, string> = {
+  original: 'Works with both generations.',
+  planB: 'Extra channels. New generation only.',
+  hop240: 'Frequency hopping. New generation only.',
+};
 
 export const ChannelPicker = ({choice, children}: Props) => {
   const {plans, plan, channel, suggestion} = choice;
@@ -35,12 +42,11 @@ export const ChannelPicker = ({choice, children}: Props) => {
   return (
     <>
       <PlanToggle plans={plans} value={plan} onChange={choice.setPlan} />
-      {plans.length === 1 && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          One end of the link is original generation, so only the Original plan
-          is offered.
-        </AppText>
-      )}
+      <AppText variant="caption" color="textSecondary" align="center">
+        {plans.length === 1
+          ? 'An original-generation device has only the Original plan.'
+          : PLAN_DESCRIPTIONS[plan]}
+      </AppText>
       <View style={styles.stepper}>
         <View style={styles.field}>
           <TextField

@@ -1,6 +1,11 @@
 import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {PillButton, ScreenLayout, SwitchRow} from '../../components';
+import {
+  PillButton,
+  SCREEN_LIST_PROPS,
+  ScreenLayout,
+  SwitchRow,
+} from '../../components';
 import {
   selectDevices,
   selectIsConnected,
@@ -34,7 +39,11 @@ export const ChannelList = ({groundStation}: {groundStation: Device}) => {
   const devices = useAppSelector(selectDevices);
   const plans = getSharedPlans([generation]);
   const [plan, setPlan] = useState(ownChannel?.plan ?? 'original');
-  const [showsActiveOnly, setShowsActiveOnly] = useState(false);
+  const [pickedActiveOnly, setPickedActiveOnly] = useState<boolean | null>(
+    null,
+  );
+  // Once there is a scan, its few active channels would be lost among the free ones.
+  const showsActiveOnly = pickedActiveOnly ?? scan !== null;
   const scanning = useChannelScan(id, plan);
   const monitoring = useMonitoring(id, plan);
 
@@ -71,6 +80,7 @@ export const ChannelList = ({groundStation}: {groundStation: Device}) => {
       mode="fixed"
       footer={footer}>
       <FlatList
+        {...SCREEN_LIST_PROPS}
         data={rows}
         keyExtractor={({channel}) => String(channel)}
         renderItem={({item}) => (
@@ -83,7 +93,10 @@ export const ChannelList = ({groundStation}: {groundStation: Device}) => {
         )}
         windowSize={7}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.rows}
+        contentContainerStyle={[
+          SCREEN_LIST_PROPS.contentContainerStyle,
+          styles.rows,
+        ]}
         ListHeaderComponent={
           <View style={styles.header}>
             <ScanHero scan={scan} plans={plans}>
@@ -93,7 +106,7 @@ export const ChannelList = ({groundStation}: {groundStation: Device}) => {
               <SwitchRow
                 label="Active channels only"
                 value={showsActiveOnly}
-                onChange={setShowsActiveOnly}
+                onChange={setPickedActiveOnly}
               />
             </ScanHero>
           </View>

@@ -2,7 +2,12 @@ import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import xor from 'lodash/xor';
 import {useState} from 'react';
-import {Banner, ConfirmDialog, showToast} from '../../components';
+import {
+  Banner,
+  ConfirmDialog,
+  showToast,
+  useDoubleTapGuard,
+} from '../../components';
 import {
   selectArmBlockReason,
   selectChannelStatuses,
@@ -18,7 +23,6 @@ import {
 } from '../../domain/flightComputer/liveSample';
 import {formatCount} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
-import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useServices} from '../../hooks/useServices';
 import {getUserMessage} from '../../utils/errors';
 import {ChannelPicker} from './ChannelPicker';

@@ -1,12 +1,18 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {
   AppText,
   type ButtonAction,
-  IconAvatar,
+  Icon,
   type IconName,
   PillButton,
 } from '../../components';
-import {COMPACT_MAX_FONT_SCALE, SPACING, type Tone} from '../../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  type Tone,
+} from '../../theme';
 
 interface Props {
   tone: Tone;
@@ -23,42 +29,47 @@ export const ConnectionFooter = ({
   title,
   message,
   action,
-}: Props) => (
-  <View style={styles.row}>
-    {!action && <IconAvatar icon={icon} tone={tone} size={40} />}
-    <View accessible style={styles.text}>
-      <AppText
-        variant="label"
-        numberOfLines={action ? 2 : 1}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-        {title}
-      </AppText>
-      {message !== undefined && (
+}: Props) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {!action && <Icon name={icon} color={tone} />}
+      <View accessible style={styles.text}>
         <AppText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={2}
+          variant="label"
+          numberOfLines={action ? 2 : 1}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {message}
+          {title}
         </AppText>
+        {message !== undefined && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <View style={styles.action}>
+          <PillButton {...action} />
+        </View>
       )}
     </View>
-    {action && (
-      <View style={styles.action}>
-        <PillButton {...action} />
-      </View>
-    )}
-  </View>
-);
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     minHeight: 50,
-    paddingLeft: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
   },
-  text: {flex: 1},
+  text: {flex: 1, paddingVertical: SPACING.xs},
   action: {minWidth: '40%', maxWidth: '65%'},
-});
+}));

@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
 import {useState} from 'react';
-import {Banner, ConfirmDialog} from '../../components';
+import {Banner, ConfirmDialog, useDoubleTapGuard} from '../../components';
 import {selectUnconfirmedDisarm} from '../../core/flightComputer/arming.selectors';
 import {selectDeploymentConfig} from '../../core/flightComputer/deployment.selectors';
 import {selectLatestSample} from '../../core/flightComputer/liveSamples.selectors';
@@ -11,7 +11,6 @@ import {PYRO_CHANNEL_INDEXES} from '../../domain/flightComputer/liveSample';
 import {isAirborne} from '../../domain/flightPhase';
 import {formatCount} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
-import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useServices} from '../../hooks/useServices';
 import {ChannelPicker} from './ChannelPicker';
 

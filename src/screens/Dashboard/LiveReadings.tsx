@@ -17,7 +17,7 @@ interface LiveReadingsProps {
   onTap: () => void;
 }
 
-const UNTICKED_NOTICE = 'This computer is not ticked as being in the rocket.';
+const UNTICKED_NOTICE = 'Not ticked as being in this rocket.';
 
 /** The only part of the dashboard that renders for each published sample. */
 export const LiveReadings = ({device, onTap}: LiveReadingsProps) => {

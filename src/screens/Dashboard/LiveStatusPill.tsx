@@ -1,28 +1,23 @@
 import {StatusPill} from '../../components';
-import {
-  selectDevice,
-  selectIsConnected,
-} from '../../core/devices/devices.selectors';
+import {selectIsConnected} from '../../core/devices/devices.selectors';
 import {selectFreshSample} from '../../core/flightComputer/liveSamples.selectors';
+import type {RootState} from '../../core/rootReducer';
 import {useAppSelector} from '../../hooks/storeHooks';
-import {ConnectionPill} from '../shared/devices/ConnectionPill';
 
-/** Tells a connection that delivers samples from one that is merely open. */
-export const LiveStatusPill = ({deviceId}: {deviceId: string}) => {
-  const expectsSamples = useAppSelector(
-    state =>
-      selectIsConnected(state, deviceId) &&
-      !selectDevice(state, deviceId)?.isInRecoveryMode,
-  );
-  const isLive = useAppSelector(
-    state => selectFreshSample(state, deviceId) !== null,
-  );
-  if (!expectsSamples) {
-    return <ConnectionPill deviceId={deviceId} />;
+const PILLS = {
+  live: {tone: 'good', icon: 'bluetooth-connect', label: 'Live'},
+  silent: {tone: 'unknown', icon: 'timer-sand-empty', label: 'No data'},
+  disconnected: {tone: 'unknown', icon: 'bluetooth-off', label: 'Offline'},
+} as const;
+
+const selectPill = (state: RootState, deviceId: string) => {
+  if (!selectIsConnected(state, deviceId)) {
+    return PILLS.disconnected;
   }
-  return isLive ? (
-    <StatusPill tone="good" icon="bluetooth-connect" label="Live" />
-  ) : (
-    <StatusPill tone="unknown" icon="timer-sand-empty" label="No data" />
-  );
+  return selectFreshSample(state, deviceId) ? PILLS.live : PILLS.silent;
 };
+
+/** Distinguishes a connection that delivers samples from one that is only open. */
+export const LiveStatusPill = ({deviceId}: {deviceId: string}) => (
+  <StatusPill {...useAppSelector(state => selectPill(state, deviceId))} />
+);

@@ -6,7 +6,7 @@ import {getBatteryLevel} from '../../domain/devices/battery';
 import type {Device} from '../../domain/devices/device';
 import {formatVoltage} from '../../domain/format';
 import {useAppSelector} from '../../hooks/storeHooks';
-import {SPACING} from '../../theme';
+import {COMPACT_MAX_FONT_SCALE, SPACING} from '../../theme';
 import {CONNECTION_PILLS} from '../shared/devices/ConnectionPill';
 import {ArmedStatusPill} from '../shared/flightComputer/ArmedStatusPill';
 import {selectDeviceContact} from './selectDeviceContact';
@@ -46,6 +46,7 @@ const BatteryVoltage = ({
       <AppText
         variant="caption"
         color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         aria-label={`Battery ${text}`}>
         {text}
       </AppText>

@@ -23,8 +23,7 @@ const ACTION_TEXTS = {
   },
   forget: {
     verb: 'Forget',
-    message:
-      'Downloaded flights and last known positions stay on this phone. Scan adds it again.',
+    message: 'Downloaded flights and last known positions stay on this phone.',
   },
 };
 

@@ -65,7 +65,7 @@ export const FirmwareHero = ({
       left={
         job?.status.state === 'done'
           ? getBuildReading('Old build', job.fromBuild)
-          : getBuildReading('Current build', device.firmwareBuild)
+          : getBuildReading('Current', device.firmwareBuild)
       }
       right={
         job && liveProgress

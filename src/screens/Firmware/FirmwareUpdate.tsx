@@ -22,7 +22,6 @@ import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useServices} from '../../hooks/useServices';
 import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
-import {ConnectionPill} from '../shared/devices/ConnectionPill';
 import {formatDeviceTitle} from '../shared/devices/formatDeviceTitle';
 import {UpdateChangesCard} from '../shared/flightComputer/UpdateChangesCard';
 import {FirmwareChecklist} from './FirmwareChecklist';
@@ -86,7 +85,6 @@ export const FirmwareUpdate = ({device}: {device: Device}) => {
     <ScreenLayout
       title="Firmware"
       subtitle={formatDeviceTitle(device)}
-      headerRight={<ConnectionPill deviceId={deviceId} />}
       footer={footer}>
       <FirmwareHero
         device={device}

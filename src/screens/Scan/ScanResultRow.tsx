@@ -14,6 +14,7 @@ import type {ScanResult} from '../../domain/devices/nearbyDevice';
 import {formatQuantity} from '../../domain/format';
 import {useAppSelector} from '../../hooks/storeHooks';
 import {useServices} from '../../hooks/useServices';
+import {COMPACT_MAX_FONT_SCALE} from '../../theme';
 import {getUserMessage} from '../../utils/errors';
 import {DEVICE_KIND_ICONS} from '../shared/devices/deviceIcons';
 
@@ -41,7 +42,10 @@ const getSignalIcon = (rssiDbm: number): IconName => {
 const SignalStrength = ({rssiDbm}: {rssiDbm: number}) => (
   <View style={styles.signal}>
     <Icon name={getSignalIcon(rssiDbm)} color="action" />
-    <AppText variant="caption" color="textSecondary">
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
       {formatQuantity(rssiDbm, 'dBm').text}
     </AppText>
   </View>

@@ -30,7 +30,7 @@ const OPTIONS: {
     icon: 'access-point-network',
     label: 'Over-the-horizon relay',
     explanation:
-      'Forwards the position of another tracker on this channel that the ground station cannot hear, such as one down behind a hill. Those positions are labelled Relayed.',
+      'Passes on the position of another tracker on this channel, such as one that landed behind a hill. Those positions are marked Relayed.',
   },
   {
     name: 'isRecordingEnabled',
@@ -44,7 +44,7 @@ const OPTIONS: {
     icon: 'flask-outline',
     label: 'Simulated flight',
     explanation:
-      'Sends a practice flight to try the pointer, map and voice. It is labelled Simulated and never replaces the real last known position.',
+      'Sends a practice flight to try the pointer, map and voice. It is marked Simulated and never replaces the real last known position.',
   },
 ];
 

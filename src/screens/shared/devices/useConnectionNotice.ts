@@ -34,7 +34,7 @@ export const useConnectionNotice = (
       tone: 'unknown',
       icon: 'bluetooth-audio',
       title: `Looking for ${device.name}`,
-      message: 'It is off or out of range, and reconnects by itself.',
+      message: 'Off or out of range. It reconnects by itself.',
     };
   }
   return {

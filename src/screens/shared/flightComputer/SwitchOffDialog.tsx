@@ -1,5 +1,4 @@
-import {ConfirmDialog} from '../../../components';
-import {useDoubleTapGuard} from '../../../hooks/useDoubleTapGuard';
+import {ConfirmDialog, useDoubleTapGuard} from '../../../components';
 
 interface SwitchOffDialogProps {
   deviceName: string;

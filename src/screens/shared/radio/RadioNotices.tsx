@@ -4,7 +4,7 @@ import {
   selectMonitoring,
   selectNeedsRestore,
 } from '../../../core/radio/radio.selectors';
-import {getDeviceId} from '../../../domain/devices/device';
+import {getTrackerId} from '../../../domain/devices/device';
 import {useAppSelector} from '../../../hooks/storeHooks';
 import {RetuneOffer} from './RetuneOffer';
 import {WaitingForChannelNotice} from './WaitingForChannelNotice';
@@ -42,9 +42,7 @@ export const RadioNotices = ({deviceId, trackerSerial = null}: Props) => {
       )}
       {trackerSerial !== null && (
         <>
-          <WaitingForChannelNotice
-            trackerId={getDeviceId({kind: 'tracker', serial: trackerSerial})}
-          />
+          <WaitingForChannelNotice trackerId={getTrackerId(trackerSerial)} />
           <RetuneOffer trackerSerial={trackerSerial} />
         </>
       )}
