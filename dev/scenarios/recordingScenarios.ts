@@ -132,7 +132,6 @@ export const recordingScenarios: Scenario[] = [
       backup.powerOff();
       return RECORDINGS;
     },
-    interactions: {scrolled: app => app.scrollTo('Backup')},
   },
   {
     name: 'recordings-long-names',

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {addTrackerFlight} from '../../dev/scenarios/reviewFlights';
 import {navigationRef} from '../../src/navigation/navigationRef';
 import {
   createRenderHarness,
@@ -76,6 +77,17 @@ describe('Recordings screen', () => {
 
     expect(getFlights(harness)).toEqual([]);
     expect(screen.getByText('1 flight to download')).toBeOnTheScreen();
+  });
+
+  it('marks a simulated flight, and leaves it out of the best apogee', async () => {
+    const harness = createRenderHarness();
+    await harness.launchApp();
+    await addTrackerFlight(harness, {isSimulated: true});
+    await renderApp(harness);
+    await openScreen('Recordings');
+
+    expect(screen.getByText('Nose cone · Simulated')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Best apogee, —')).toBeOnTheScreen();
   });
 
   it('names each refused file with its cause', async () => {

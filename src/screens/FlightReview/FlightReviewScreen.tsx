@@ -1,10 +1,12 @@
-import {Card, DetailRow, ScreenLayout, StateMessage} from '../../components';
+import {Card, DetailRow, ScreenLayout} from '../../components';
 import {selectFlight} from '../../core/flights/flights.selectors';
 import {isCompleteFlight} from '../../domain/flights/flight';
 import {formatByteCount, formatDate, formatNumber} from '../../domain/format';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import type {ScreenProps} from '../../navigation/routes';
+import {preventLineBreak} from '../shared/preventLineBreak';
 import {formatStartTime} from '../shared/review/formatStartTime';
+import {OpenRecordingsCard} from '../shared/review/OpenRecordingsCard';
 import {DeploymentReportCard} from './DeploymentReportCard';
 import {SOURCE_LABELS} from './describeFlight';
 import {EventsCard} from './EventsCard';
@@ -24,21 +26,15 @@ export const FlightReviewScreen = ({
   if (flight === null || !isCompleteFlight(flight)) {
     return (
       <ScreenLayout title={flight?.name ?? 'Flight review'}>
-        <Card>
-          <StateMessage
-            icon={flight ? 'progress-download' : 'file-question-outline'}
-            title={flight ? 'Not downloaded yet' : 'Not on this phone'}
-            message={
-              flight
-                ? 'Finish the download to review this flight.'
-                : 'This flight was deleted.'
-            }
-            action={{
-              label: 'Open Recordings',
-              onPress: () => navigation.popTo('Recordings'),
-            }}
-          />
-        </Card>
+        <OpenRecordingsCard
+          icon={flight ? 'progress-download' : 'file-question-outline'}
+          title={flight ? 'Not downloaded yet' : 'Not on this phone'}
+          message={
+            flight
+              ? 'Finish the download to review this flight.'
+              : 'This flight was deleted.'
+          }
+        />
       </ScreenLayout>
     );
   }
@@ -46,7 +42,7 @@ export const FlightReviewScreen = ({
   return (
     <ScreenLayout
       title={flight.name}
-      subtitle={`${flight.deviceName} · ${formatStartTime(flight.startedAt, formatDate)}`}
+      subtitle={`${flight.deviceName} · ${preventLineBreak(formatStartTime(flight.startedAt, formatDate))}`}
       headerRight={
         <FlightHeaderActions
           flight={flight}

@@ -9,10 +9,37 @@ export interface FlightDialogProps {
   onClose: () => void;
 }
 
+interface NameFieldProps {
+  initialName: string;
+  onChange: (name: string) => void;
+  onSubmit: () => void;
+}
+
+const isBlank = (name: string): boolean => name.trim() === '';
+
+/** Holds its own text: a dialog delivers props one commit late, which would move the caret. */
+const NameField = ({initialName, onChange, onSubmit}: NameFieldProps) => {
+  const [name, setName] = useState(initialName);
+  return (
+    <TextField
+      label="Flight name"
+      value={name}
+      error={isBlank(name) ? 'Enter a name.' : null}
+      maxLength={MAX_FLIGHT_NAME_LENGTH}
+      autoFocus
+      selectTextOnFocus
+      onChangeText={text => {
+        setName(text);
+        onChange(text);
+      }}
+      onSubmitEditing={isBlank(name) ? undefined : () => onSubmit()}
+    />
+  );
+};
+
 export const RenameFlightDialog = ({flight, onClose}: FlightDialogProps) => {
   const {library} = useServices().flights;
   const [name, setName] = useState(flight.name);
-  const isEmpty = name.trim() === '';
   const rename = useAsyncAction(async () => {
     await library.renameFlight(flight.id, name);
     onClose();
@@ -23,19 +50,14 @@ export const RenameFlightDialog = ({flight, onClose}: FlightDialogProps) => {
       isVisible
       title="Rename flight"
       confirmLabel="Save"
-      isConfirmDisabled={isEmpty}
+      isConfirmDisabled={isBlank(name)}
       isBusy={rename.isBusy}
       onConfirm={rename.run}
       onCancel={onClose}>
-      <TextField
-        label="Flight name"
-        defaultValue={flight.name}
-        error={isEmpty ? 'Enter a name.' : null}
-        maxLength={MAX_FLIGHT_NAME_LENGTH}
-        autoFocus
-        selectTextOnFocus
-        onChangeText={setName}
-        onSubmitEditing={isEmpty ? undefined : () => rename.run()}
+      <NameField
+        initialName={flight.name}
+        onChange={setName}
+        onSubmit={rename.run}
       />
     </ConfirmDialog>
   );

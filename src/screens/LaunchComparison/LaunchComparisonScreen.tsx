@@ -1,10 +1,11 @@
 import {shallowEqual} from 'react-redux';
-import {Card, ScreenLayout, StateMessage} from '../../components';
+import {ScreenLayout} from '../../components';
 import {selectLaunch} from '../../core/flights/flights.selectors';
 import {isCompleteFlight} from '../../domain/flights/flight';
 import {useAppSelector} from '../../hooks/storeHooks';
 import type {ScreenProps} from '../../navigation/routes';
 import {formatStartTime} from '../shared/review/formatStartTime';
+import {OpenRecordingsCard} from '../shared/review/OpenRecordingsCard';
 import {ComparisonView} from './ComparisonView';
 
 export const LaunchComparisonScreen = ({
@@ -25,17 +26,11 @@ export const LaunchComparisonScreen = ({
   if (flights.length < 2) {
     return (
       <ScreenLayout title="Compare flights">
-        <Card>
-          <StateMessage
-            icon="chart-multiple"
-            title="Nothing to compare yet"
-            message="A comparison needs two flights of the same launch. Download the other devices that flew, or move a flight into this launch."
-            action={{
-              label: 'Open Recordings',
-              onPress: () => navigation.popTo('Recordings'),
-            }}
-          />
-        </Card>
+        <OpenRecordingsCard
+          icon="chart-multiple"
+          title="Nothing to compare yet"
+          message="A comparison needs two flights of the same launch. Download the other devices that flew, or move a flight into this launch."
+        />
       </ScreenLayout>
     );
   }

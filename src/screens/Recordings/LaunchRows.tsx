@@ -64,9 +64,13 @@ export const StoredFlightRow = ({flight}: {flight: CompleteFlight}) => {
   const navigation = useNavigation<AppNavigation>();
   const {fontScale} = useWindowDimensions();
   const apogee = formatHeight(flight.apogeeM, useUnits());
-  const origin = [flight.deviceName, SOURCE_LABELS[flight.source.type]]
-    .filter(Boolean)
-    .join(' · ');
+  const source = flight.isSimulated
+    ? 'Simulated'
+    : SOURCE_LABELS[flight.source.type];
+  const origin =
+    source === null || source === flight.name
+      ? flight.deviceName
+      : `${flight.deviceName} · ${source}`;
   return (
     <Touchable
       aria-label={`${flight.name}, ${origin}, apogee ${apogee.text}`}

@@ -68,7 +68,12 @@ export const LibraryHero = ({listings, launches, units}: LibraryHeroProps) => {
   const missingFlights = listings.flatMap(listing => listing.missingFlights);
   const knownCount = flights.length + missingFlights.length;
   const hasMissingFlights = missingFlights.length > 0;
-  const highestApogeeM = max(flights.map(({apogeeM}) => apogeeM)) ?? null;
+  const highestApogeeM =
+    max(
+      flights
+        .filter(({isSimulated}) => !isSimulated)
+        .map(({apogeeM}) => apogeeM),
+    ) ?? null;
 
   return (
     <Hero
@@ -85,9 +90,12 @@ export const LibraryHero = ({listings, launches, units}: LibraryHeroProps) => {
       }
       left={
         hasMissingFlights
-          ? {label: 'Devices', quantity: formatQuantity(listings.length)}
+          ? {
+              label: listings.length === 1 ? 'Device' : 'Devices',
+              quantity: formatQuantity(listings.length),
+            }
           : {
-              label: 'Launches',
+              label: flightsByLaunch.length === 1 ? 'Launch' : 'Launches',
               quantity: formatQuantity(flightsByLaunch.length),
             }
       }

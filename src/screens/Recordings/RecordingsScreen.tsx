@@ -1,14 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {HEADER_OVERLAP, ScreenLayout} from '../../components';
+import {SCREEN_LIST_PROPS, ScreenLayout} from '../../components';
 import {selectLaunches} from '../../core/flights/flights.selectors';
 import {selectDeviceListings} from '../../core/transfers/deviceListings.selectors';
 import {selectDownloadSummary} from '../../core/transfers/transfers.selectors';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import {useServices} from '../../hooks/useServices';
 import type {ScreenProps} from '../../navigation/routes';
-import {SCREEN_MARGIN, SPACING} from '../../theme';
+import {SCREEN_MARGIN} from '../../theme';
 import {ConnectionNotice} from '../shared/devices/ConnectionNotice';
 import {buildRecordingRows, type RecordingRow} from './buildRecordingRows';
 import {DownloadHero} from './DownloadHero';
@@ -59,8 +59,7 @@ export const RecordingsScreen = ({route}: ScreenProps<'Recordings'>) => {
         data={rows}
         renderItem={renderRow}
         windowSize={7}
-        style={styles.list}
-        contentContainerStyle={styles.content}
+        {...SCREEN_LIST_PROPS}
         ListHeaderComponent={
           <View style={styles.header}>
             {currentDownload ? (
@@ -81,11 +80,4 @@ export const RecordingsScreen = ({route}: ScreenProps<'Recordings'>) => {
   );
 };
 
-const TOP_PADDING = HEADER_OVERLAP + SPACING.md;
-
-const styles = StyleSheet.create({
-  // The list takes over the layout's padding, so that rows scroll under the header.
-  list: {marginTop: -TOP_PADDING, margin: -SCREEN_MARGIN},
-  content: {paddingTop: TOP_PADDING, padding: SCREEN_MARGIN},
-  header: {gap: SCREEN_MARGIN},
-});
+const styles = StyleSheet.create({header: {gap: SCREEN_MARGIN}});

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, SegmentedControl} from '../../../components';
+import {AppText, IconButton, SegmentedControl} from '../../../components';
 import {
   type ChartLine,
   getValueAtTime,
@@ -127,14 +127,20 @@ export const FlightChartPanel = ({
 
   return (
     <>
-      <SegmentedControl
-        label="Chart"
-        options={kinds.map(({label}) => ({value: label, label}))}
-        value={kind.label}
-        onChange={label =>
-          setKind(kinds.find(option => option.label === label) ?? kind)
-        }
-      />
+      {kinds.length > 1 ? (
+        <SegmentedControl
+          label="Chart"
+          options={kinds.map(({label}) => ({value: label, label}))}
+          value={kind.label}
+          onChange={label =>
+            setKind(kinds.find(option => option.label === label) ?? kind)
+          }
+        />
+      ) : (
+        <AppText variant="heading" role="heading">
+          {kind.label}
+        </AppText>
+      )}
       <TimeChart
         label={`${kind.label} chart from ${formatSeconds(range.startMs).text} to ${formatSeconds(range.endMs).text}`}
         lines={displayLines}
