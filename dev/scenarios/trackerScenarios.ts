@@ -67,6 +67,17 @@ export const trackerScenarios: Scenario[] = [
     setUp: async harness => getPageRoute((await setUpLanded(harness)).tracker),
   },
   {
+    name: 'tracker-recovered',
+    description: 'Marked as recovered after the link was lost',
+    setUp: async harness => {
+      const {tracker} = await setUpLostInAir(harness);
+      await harness.waitForResult(
+        harness.services.tracking.markAsRecovered(tracker.serial),
+      );
+      return getPageRoute(tracker);
+    },
+  },
+  {
     name: 'tracker-storage-full',
     description: 'The phone cannot save the track',
     setUp: async harness => {

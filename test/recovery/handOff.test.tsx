@@ -120,7 +120,7 @@ describe('entering a target', () => {
   it('removes the target and its home card', async () => {
     await renderEnterTarget();
     await submitCoordinates('35.356, -117.808');
-    await pressControl('Change or remove target');
+    await pressControl('Edit target');
     await pressControl('Remove target');
     await pressControl('Back');
     expect(screen.queryByText('Find it')).toBeNull();

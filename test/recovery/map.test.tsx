@@ -9,6 +9,7 @@ import {
 } from '../../dev/simulator/launchSite';
 import {enteredTargetChanged} from '../../src/core/recovery/recovery.slice';
 import {getBearingDeg, getDistanceM} from '../../src/domain/geo';
+import {TelemetryStrip} from '../../src/screens/Map/TelemetryStrip';
 import {TILE_TIMEOUT_MS} from '../../src/screens/Map/useTileStatus';
 import {
   getMapProps,
@@ -108,6 +109,13 @@ describe('camera', () => {
       100 * metersPerPoint,
       0,
     );
+  });
+
+  it('does not render the telemetry strip during a pan', async () => {
+    await renderOnlineMap();
+    const {props} = screen.UNSAFE_getByType(TelemetryStrip);
+    moveFingers([[200, 300]], [[150, 300]], [[100, 300]]);
+    expect(screen.UNSAFE_getByType(TelemetryStrip).props).toBe(props);
   });
 
   it('zooms with a pinch', async () => {

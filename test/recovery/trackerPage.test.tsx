@@ -72,6 +72,21 @@ describe('tracker page', () => {
     ).toBeChecked();
   });
 
+  it('stops sending the user to the prediction once the rocket is recovered', async () => {
+    await renderScreenAfter(
+      async harness => {
+        const {tracker} = await setUpLostInAir(harness);
+        await harness.waitForResult(
+          harness.services.tracking.markAsRecovered(tracker.serial),
+        );
+      },
+      'Tracker',
+      TRACKER,
+    );
+    expect(screen.getByText('Marked as recovered')).toBeOnTheScreen();
+    expect(screen.queryByText('Lead me there')).toBeNull();
+  });
+
   it('leads to the review of the landed flight', async () => {
     const {harness} = await renderScreenAfter(setUpLanded, 'Tracker', TRACKER);
     await harness.advanceTime(1000);

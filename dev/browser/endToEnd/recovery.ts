@@ -30,4 +30,20 @@ export const flows: EndToEndFlow[] = [
       await app.waitForText('Pad');
     },
   },
+  {
+    name: 'recovery: a crew member pastes a predicted landing',
+    scenario: 'clean-install',
+    run: async app => {
+      await app.control(({phone}) => {
+        phone.clipboardText =
+          'Nose cone: predicted landing\n35.35150, -117.80265\nSearch within 135 m';
+      });
+      await app.press(/^Go to coordinates/);
+      await app.press('Paste');
+      await app.press('Point to it');
+      await app.waitForText('From you to the predicted landing');
+      await app.press('Map');
+      await app.waitForText('Shared prediction');
+    },
+  },
 ];

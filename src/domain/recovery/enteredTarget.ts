@@ -1,5 +1,11 @@
-import {METERS_PER_FOOT, METERS_PER_MILE} from '../format';
+import {
+  formatCoordinates,
+  formatDistance,
+  METERS_PER_FOOT,
+  METERS_PER_MILE,
+} from '../format';
 import type {GeoPoint} from '../geo';
+import type {UnitSystem} from '../settings';
 import {parseCoordinates} from './parseCoordinates';
 
 export interface EnteredTarget extends GeoPoint {
@@ -7,7 +13,6 @@ export interface EnteredTarget extends GeoPoint {
   searchRadiusM?: number;
 }
 
-/** The line that `formatSharedPosition` writes for a prediction. */
 const SEARCH_RADIUS_PATTERN =
   /Search within (\d[\d,]*(?:\.\d+)?)\s(km|mi|m|ft)\b/i;
 const METERS_PER_UNIT: Record<string, number> = {
@@ -17,7 +22,15 @@ const METERS_PER_UNIT: Record<string, number> = {
   mi: METERS_PER_MILE,
 };
 
-/** Throws as `parseCoordinates` does. */
+export const formatEnteredTarget = (
+  target: EnteredTarget,
+  units: UnitSystem,
+): string =>
+  target.searchRadiusM === undefined
+    ? formatCoordinates(target)
+    : `${formatCoordinates(target)}\nSearch within ${formatDistance(target.searchRadiusM, units).text}`;
+
+/** Reads any text that holds the lines of `formatEnteredTarget`. Throws as `parseCoordinates` does. */
 export const parseEnteredTarget = (text: string): EnteredTarget => {
   const point = parseCoordinates(text);
   const [, value = '', unit = ''] = SEARCH_RADIUS_PATTERN.exec(text) ?? [];

@@ -1,12 +1,8 @@
-import {
-  formatAge,
-  formatCoordinates,
-  formatDateTime,
-  formatDistance,
-} from '../format';
+import {formatAge, formatDateTime} from '../format';
 import type {GeoPoint} from '../geo';
 import type {UnitSystem} from '../settings';
 import type {TrackerState} from '../tracking/trackerState';
+import {formatEnteredTarget} from './enteredTarget';
 import {createMapLink} from './mapLinks';
 import type {PointerTarget} from './pointerTargets';
 import {describePhase, getTrackerReadout} from './trackerReadout';
@@ -49,10 +45,10 @@ export const formatSharedPosition = (
 ): string =>
   [
     `${trackerName.replace(/\s+/g, ' ')}: ${description}`,
-    formatCoordinates(position),
-    ...(searchRadiusM === null
-      ? []
-      : [`Search within ${formatDistance(searchRadiusM, units).text}`]),
+    formatEnteredTarget(
+      {...position, searchRadiusM: searchRadiusM ?? undefined},
+      units,
+    ),
     `Last fix ${formatAge(ageMs)} (${formatDateTime(wallTimeMs - ageMs)})`,
     createMapLink(position),
   ].join('\n');

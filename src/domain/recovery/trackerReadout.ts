@@ -61,6 +61,9 @@ export const getTrackerReadout = (
   };
 };
 
+export const isFlightOver = ({phase, isLostInAir}: TrackerReadout): boolean =>
+  phase === 'landed' || isLostInAir;
+
 const PHASE_DESCRIPTIONS: Record<FlightPhase, string> = {
   pad: 'on the ground',
   ascent: 'climbing',

@@ -1,7 +1,10 @@
 import {shallowEqual} from 'react-redux';
 import {selectDisplayTimeMs} from '../../core/clock.selectors';
 import {selectSightLine} from '../../core/recovery/origin.selectors';
-import {selectTrackerName} from '../../core/tracking/tracking.selectors';
+import {
+  selectIsRecovered,
+  selectTrackerName,
+} from '../../core/tracking/tracking.selectors';
 import type {SightLine} from '../../domain/recovery/sightLine';
 import {
   getTrackerReadout,
@@ -18,6 +21,8 @@ export interface TrackerView {
   readout: TrackerReadout;
   /** To the last fix. */
   sightLine: SightLine | null;
+  /** True once the user has marked this track's rocket as recovered. */
+  isRecovered: boolean;
 }
 
 export const useTrackerView = (
@@ -27,10 +32,17 @@ export const useTrackerView = (
   const name = useAppSelector(state =>
     tracker ? selectTrackerName(state, tracker.serial) : '',
   );
+  const isRecovered = useAppSelector(
+    state =>
+      tracker?.source === 'real' && selectIsRecovered(state, tracker.serial),
+  );
   const readout = tracker && getTrackerReadout(tracker, nowMs);
   const sightLine = useAppSelector(
     state => selectSightLine(state, readout?.position ?? null),
     shallowEqual,
   );
-  return tracker && readout && {tracker, name, nowMs, readout, sightLine};
+  return (
+    tracker &&
+    readout && {tracker, name, nowMs, readout, sightLine, isRecovered}
+  );
 };

@@ -11,13 +11,13 @@ import {
   TextField,
 } from '../../components';
 import {enteredTargetChanged} from '../../core/recovery/recovery.slice';
-import {formatCoordinates} from '../../domain/format';
 import {
   type EnteredTarget,
+  formatEnteredTarget,
   parseEnteredTarget,
 } from '../../domain/recovery/enteredTarget';
 import {usePhonePositionWatch} from '../../hooks/recovery/usePhonePositionWatch';
-import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
+import {useAppDispatch, useAppSelector, useUnits} from '../../hooks/storeHooks';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useServices} from '../../hooks/useServices';
@@ -39,23 +39,22 @@ export const EnterTargetScreen = ({
 }: ScreenProps<'EnterTarget'>) => {
   const trackerSerial = route.params?.trackerSerial;
   const dispatch = useAppDispatch();
+  const units = useUnits();
   const {clipboard} = useServices().adapters;
   const enteredTarget = useAppSelector(state => state.recovery.enteredTarget);
   const [outcome, setOutcome] = useState<'saved' | 'removed' | null>(null);
   usePhonePositionWatch({shouldPrompt: false});
 
-  const savedText = enteredTarget ? formatCoordinates(enteredTarget) : '';
   const form = useFormik({
-    initialValues: {text: savedText},
+    initialValues: {
+      text: enteredTarget ? formatEnteredTarget(enteredTarget, units) : '',
+    },
     validate: ({text}) => {
       const {error} = readTarget(text);
       return error === undefined ? {} : {text: error};
     },
     onSubmit: ({text}) => {
-      // The prefilled text lacks the saved target's search radius.
-      if (text !== savedText) {
-        dispatch(enteredTargetChanged(parseEnteredTarget(text)));
-      }
+      dispatch(enteredTargetChanged(parseEnteredTarget(text)));
       setOutcome('saved');
     },
   });
@@ -78,7 +77,12 @@ export const EnterTargetScreen = ({
       );
     }
     await form.setFieldTouched('text', true, false);
-    await form.setFieldValue('text', text);
+    // A whole shared message would overflow the field.
+    const pastedTarget = readTarget(text).target;
+    await form.setFieldValue(
+      'text',
+      pastedTarget ? formatEnteredTarget(pastedTarget, units) : text,
+    );
   }, 'The clipboard could not be read.');
   const removeTarget = () => {
     dispatch(enteredTargetChanged(null));

@@ -10,17 +10,12 @@ import {
   ValueTile,
 } from '../../components';
 import {selectSightLine} from '../../core/recovery/origin.selectors';
-import {
-  formatBearing,
-  formatDistance,
-  formatHeight,
-  formatSpeed,
-} from '../../domain/format';
-import {DISTANCE_LABELS} from '../../domain/recovery/origin';
+import {formatHeight, formatSpeed} from '../../domain/format';
 import type {TrackerView} from '../../hooks/recovery/useTrackerView';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import type {AppNavigation} from '../../navigation/routes';
 import {MonitoringBanner} from '../shared/radio';
+import {getSightLineReadings} from '../shared/recovery/getSightLineReadings';
 import {LocationNotice} from '../shared/recovery/LocationNotice';
 import {SharePositionButton} from '../shared/recovery/SharePositionButton';
 import {TrackerSourcePills} from '../shared/recovery/TrackerPills';
@@ -73,20 +68,9 @@ export const TelemetryStrip = ({
               ageMs={ageMs}
             />
           )}
-          {sightLine && (
-            <ValueTile
-              label={DISTANCE_LABELS[sightLine.originKind]}
-              quantity={formatDistance(sightLine.distanceM, units)}
-              ageMs={ageMs}
-            />
-          )}
-          {sightLine && (
-            <ValueTile
-              label="Bearing"
-              quantity={formatBearing(sightLine.bearingDeg)}
-              ageMs={ageMs}
-            />
-          )}
+          {getSightLineReadings(sightLine, units).map(reading => (
+            <ValueTile key={reading.label} {...reading} ageMs={ageMs} />
+          ))}
         </TileRow>
       ) : null}
       <MonitoringBanner />

@@ -108,6 +108,7 @@ export const PointerGuidance = ({
     sightLine.originKind !== 'phone' ||
     view?.tracker.source === 'monitored' ||
     view?.readout.isLostInAir === true;
+  const isAtPrediction = target.kind === 'prediction' && nearMessage !== null;
   const link = view?.tracker.link;
   const isClosingIn =
     target.kind === 'rocket' &&
@@ -123,7 +124,7 @@ export const PointerGuidance = ({
       isCompact={hasNotice}
       units={units}>
       {isChargeWarningDue && <Banner tone="danger" {...LIVE_CHARGES_WARNING} />}
-      {view && <LostInAirBanner view={view} />}
+      {view && !isAtPrediction && <LostInAirBanner view={view} />}
       {heading.isCompassUnavailable && nearMessage === null && (
         <NoCompassNotice isWalking={heading.trueDeg !== null} />
       )}

@@ -53,14 +53,12 @@ export const PointerScreen = ({navigation, route}: ScreenProps<'Pointer'>) => {
     view?.nowMs ?? 0,
   );
   const target = chooseTarget(targets, chosenKind);
-  const headerProps = {
-    title: 'Pointer',
-    subtitle: view ? formatTrackerTitle(view) : undefined,
-  };
+  const trackerTitle = view ? formatTrackerTitle(view) : undefined;
   if (target === null) {
     return (
       <ScreenLayout
-        {...headerProps}
+        title="Pointer"
+        subtitle={trackerTitle}
         headerRight={view && <TrackerStatusPill {...view} />}>
         <NoPositionCard trackerSerial={trackerSerial} />
       </ScreenLayout>
@@ -80,6 +78,8 @@ export const PointerScreen = ({navigation, route}: ScreenProps<'Pointer'>) => {
     targetView.readout.phase !== 'pad' &&
     sightLine !== null &&
     isApproaching(sightLine, target.searchRadiusM ?? 0);
+  const openEnterTarget = () =>
+    navigation.navigate('EnterTarget', {trackerSerial});
   const targetControls = (
     <>
       <TargetPicker
@@ -94,11 +94,19 @@ export const PointerScreen = ({navigation, route}: ScreenProps<'Pointer'>) => {
 
   return (
     <ScreenLayout
-      {...headerProps}
-      {...(isEntered && {subtitle: formatCoordinates(target.position)})}
+      title="Pointer"
+      subtitle={isEntered ? formatCoordinates(target.position) : trackerTitle}
       headerRight={targetView && <TrackerStatusPill {...targetView} />}
       footer={
         <ButtonRow>
+          {isEntered && (
+            <PillButton
+              label="Edit target"
+              icon="flag-outline"
+              variant="outline"
+              onPress={openEnterTarget}
+            />
+          )}
           {isAboutToRecover && (
             <MarkAsRecoveredButton view={targetView} variant="primary" />
           )}
@@ -141,17 +149,19 @@ export const PointerScreen = ({navigation, route}: ScreenProps<'Pointer'>) => {
           </Card>
         </>
       )}
-      <ButtonRow>
-        {canMarkAsRecovered && !isAboutToRecover && (
-          <MarkAsRecoveredButton view={targetView} variant="text" />
-        )}
-        <PillButton
-          label={isEntered ? 'Change or remove target' : 'Enter coordinates'}
-          icon="flag-outline"
-          variant="text"
-          onPress={() => navigation.navigate('EnterTarget', {trackerSerial})}
-        />
-      </ButtonRow>
+      {!isEntered && (
+        <ButtonRow>
+          {canMarkAsRecovered && !isAboutToRecover && (
+            <MarkAsRecoveredButton view={targetView} variant="text" />
+          )}
+          <PillButton
+            label="Enter coordinates"
+            icon="flag-outline"
+            variant="text"
+            onPress={openEnterTarget}
+          />
+        </ButtonRow>
+      )}
       {view && <LiveChargesDialog tracker={view.tracker} />}
     </ScreenLayout>
   );

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import {AppText, Icon} from '../../components';
+import {AppText, Banner, Icon} from '../../components';
 import {selectSightLine} from '../../core/recovery/origin.selectors';
 import {
   formatCoordinates,
@@ -12,9 +12,10 @@ import type {TrackerView} from '../../hooks/recovery/useTrackerView';
 import {useAppSelector, useUnits} from '../../hooks/storeHooks';
 import type {AppNavigation} from '../../navigation/routes';
 import {SPACING} from '../../theme';
+import {preventLineBreak} from '../shared/preventLineBreak';
 import {LostInAirBanner} from '../shared/recovery/LostInAirBanner';
 
-/** The predicted landing, and the way to it once the link is lost in the air. */
+/** The predicted landing, and the way to it once the link is lost in the air, until the rocket is recovered. */
 export const PredictionNotice = ({view}: {view: TrackerView}) => {
   const navigation = useNavigation<AppNavigation>();
   const units = useUnits();
@@ -25,6 +26,11 @@ export const PredictionNotice = ({view}: {view: TrackerView}) => {
     shallowEqual,
   );
 
+  if (view.isRecovered && track.flight) {
+    return (
+      <Banner tone="good" icon="flag-checkered" title="Marked as recovered" />
+    );
+  }
   return (
     <>
       {prediction && (
@@ -35,9 +41,14 @@ export const PredictionNotice = ({view}: {view: TrackerView}) => {
               ? 'Predicted landing'
               : 'Last prediction'}{' '}
             {sightLine
-              ? `${formatDistance(sightLine.distanceM, units).text} ${getCompassPoint(sightLine.bearingDeg)}`
+              ? preventLineBreak(
+                  `${formatDistance(sightLine.distanceM, units).text} ${getCompassPoint(sightLine.bearingDeg)}`,
+                )
               : formatCoordinates(prediction)}
-            , within {formatDistance(prediction.radiusM, units).text}
+            ,{' '}
+            {preventLineBreak(
+              `within ${formatDistance(prediction.radiusM, units).text}`,
+            )}
           </AppText>
         </View>
       )}

@@ -12,14 +12,11 @@ import {isAirborne} from '../../domain/flightPhase';
 import {
   createQuantity,
   formatAngle,
-  formatBearing,
-  formatDistance,
   formatDuration,
   formatHeight,
   formatSpeed,
 } from '../../domain/format';
 import type {LaunchReadiness} from '../../domain/readiness/evaluateLaunchReadiness';
-import {DISTANCE_LABELS} from '../../domain/recovery/origin';
 import {
   describePhase,
   type TrackerReadout,
@@ -29,6 +26,7 @@ import {getGpsApogeeM} from '../../domain/tracking/track';
 import type {TrackerView} from '../../hooks/recovery/useTrackerView';
 import {useUnits} from '../../hooks/storeHooks';
 import {VerdictGauge} from '../shared/readiness/VerdictGauge';
+import {getSightLineReadings} from '../shared/recovery/getSightLineReadings';
 import {LocationNotice} from '../shared/recovery/LocationNotice';
 import {PositionRow} from '../shared/recovery/PositionRow';
 import {TrackerSourcePills} from '../shared/recovery/TrackerPills';
@@ -155,20 +153,9 @@ export const TrackerHero = ({view, readiness, children}: TrackerHeroProps) => {
       <TrackerSourcePills tracker={tracker} />
       {(sightLine ?? phaseReading) && (
         <TileRow>
-          {sightLine && (
-            <ValueTile
-              label={DISTANCE_LABELS[sightLine.originKind]}
-              quantity={formatDistance(sightLine.distanceM, units)}
-              ageMs={ageMs}
-            />
-          )}
-          {sightLine && (
-            <ValueTile
-              label="Bearing"
-              quantity={formatBearing(sightLine.bearingDeg)}
-              ageMs={ageMs}
-            />
-          )}
+          {getSightLineReadings(sightLine, units).map(reading => (
+            <ValueTile key={reading.label} {...reading} ageMs={ageMs} />
+          ))}
           {phaseReading && <ValueTile {...phaseReading} />}
         </TileRow>
       )}

@@ -10,6 +10,7 @@ interface TrackerLinksProps {
   /** Null for a tracker that was only heard by radio, and while monitoring, which is read-only. */
   device: Device | null;
   groundStationId: string | undefined;
+  /** The track to offer for review. */
   trackId: string | null;
 }
 

@@ -6,6 +6,7 @@ import {
   selectMonitoring,
 } from '../../core/radio/radio.selectors';
 import {selectHasUnsavedPackets} from '../../core/tracking/tracking.selectors';
+import {isFlightOver} from '../../domain/recovery/trackerReadout';
 import {useDisplayedTracker} from '../../hooks/recovery/useDisplayedTracker';
 import {usePhonePositionWatch} from '../../hooks/recovery/usePhonePositionWatch';
 import {useAppSelector} from '../../hooks/storeHooks';
@@ -106,7 +107,9 @@ export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
       <TrackerLinks
         device={isMonitoring ? null : device}
         groundStationId={groundStationId}
-        trackId={view?.tracker.trackId ?? null}
+        trackId={
+          view && isFlightOver(view.readout) ? view.tracker.trackId : null
+        }
       />
     </ScreenLayout>
   );

@@ -18,8 +18,7 @@ import {
   getDeviceId,
 } from '../../domain/devices/device';
 import {formatRadioChannel} from '../../domain/radio/channelPlans';
-
-const NO_BREAK_SPACE = '\u00a0';
+import {preventLineBreak} from '../shared/preventLineBreak';
 
 const isGroundStation = ({kind}: Device): boolean => kind === 'groundStation';
 
@@ -54,9 +53,7 @@ export const selectTrackerPage = (state: RootState, deviceId: string) => {
     subtitle: [
       kindLabel,
       `#${serial}`,
-      ...(channel
-        ? [formatRadioChannel(channel).replace(/ /g, NO_BREAK_SPACE)]
-        : []),
+      ...(channel ? [preventLineBreak(formatRadioChannel(channel))] : []),
     ].join(' · '),
   };
 };

@@ -13,7 +13,8 @@ export const LostInAirBanner = ({view, action}: LostInAirBannerProps) => {
   const {isLostInAir, heightM, heightLabel} = view.readout;
   const {prediction} = view.tracker.track;
   return (
-    isLostInAir && (
+    isLostInAir &&
+    !view.isRecovered && (
       <Banner
         tone="caution"
         icon="parachute-outline"
