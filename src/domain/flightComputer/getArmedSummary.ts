@@ -1,15 +1,14 @@
 import type {ArmingState, LastSeenArming} from './armingState';
 
-export type ArmedSummary =
-  | {
-      kind:
-        | 'armed'
-        | 'armedWithoutContinuity'
-        | 'armedAfterFiring'
-        | 'disarmUnconfirmed'
-        | 'mayBeArmed';
-    }
-  | {kind: 'lastSeenArmed'; seenAt: number};
+export interface ArmedSummary {
+  kind:
+    | 'armed'
+    | 'armedWithoutContinuity'
+    | 'armedAfterFiring'
+    | 'disarmUnconfirmed'
+    | 'mayBeArmed'
+    | 'lastSeenArmed';
+}
 
 /** One state for a whole device; null when nothing suggests that it is armed. */
 export const getArmedSummary = (
@@ -24,7 +23,7 @@ export const getArmedSummary = (
   }
   if (report === null) {
     return lastSeen?.channels.some(({armed}) => armed)
-      ? {kind: 'lastSeenArmed', seenAt: lastSeen.seenAt}
+      ? {kind: 'lastSeenArmed'}
       : null;
   }
   const armedChannels = report.channels.filter(({armed}) => armed);
