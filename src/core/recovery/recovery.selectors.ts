@@ -1,5 +1,8 @@
 import {isApproaching} from '../../domain/recovery/approach';
-import {getTrackerReadout} from '../../domain/recovery/trackerReadout';
+import {
+  getTrackerReadout,
+  isFlightOver,
+} from '../../domain/recovery/trackerReadout';
 import type {TrackerState} from '../../domain/tracking/trackerState';
 import {selectDisplayTimeMs} from '../clock.selectors';
 import type {RootState} from '../rootReducer';
@@ -13,7 +16,6 @@ export const selectIsChargeWarningDue = (
   nowMs = selectDisplayTimeMs(state),
 ): boolean => {
   const {serial, source, trackId, track} = tracker;
-  const {phase, isLostInAir} = getTrackerReadout(tracker, nowMs);
   const sightLine = selectSightLine(
     state,
     track.prediction ?? track.lastFix,
@@ -21,7 +23,7 @@ export const selectIsChargeWarningDue = (
   );
   return (
     source === 'real' &&
-    (phase === 'landed' || isLostInAir) &&
+    isFlightOver(getTrackerReadout(tracker, nowMs)) &&
     !selectIsRecovered(state, serial) &&
     state.recovery.warnedTrackIdBySerial[serial] !== trackId &&
     sightLine !== null &&

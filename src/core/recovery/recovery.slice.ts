@@ -1,9 +1,9 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {GeoPoint} from '../../domain/geo';
+import type {EnteredTarget} from '../../domain/recovery/enteredTarget';
 
 interface RecoveryState {
   /** Coordinates that the user typed or pasted. */
-  enteredTarget: GeoPoint | null;
+  enteredTarget: EnteredTarget | null;
   /** Per tracker serial, the track for which the user dismissed the live-charges warning. */
   warnedTrackIdBySerial: Record<number, string>;
 }
@@ -17,7 +17,10 @@ export const recoverySlice = createSlice({
   name: 'recovery',
   initialState,
   reducers: {
-    enteredTargetChanged: (state, action: PayloadAction<GeoPoint | null>) => {
+    enteredTargetChanged: (
+      state,
+      action: PayloadAction<EnteredTarget | null>,
+    ) => {
       state.enteredTarget = action.payload;
     },
     chargeWarningDismissed: (
