@@ -5,23 +5,23 @@ import {useAppSelector} from '../../../hooks/storeHooks';
 import {useServices} from '../../../hooks/useServices';
 
 /** Shown while a ground station listens to another flyer's channel. */
-export const MonitoringBanner = ({onStop}: {onStop?: () => void}) => {
+export const MonitoringBanner = () => {
   const {radio} = useServices();
   const monitoring = useAppSelector(selectMonitoring);
   if (monitoring === null) {
     return null;
   }
-  const stopMonitoring = () => {
-    void radio.monitor.stopMonitoring();
-    onStop?.();
-  };
   return (
     <Banner
       tone="caution"
       icon="binoculars"
       title={`Monitoring ${formatRadioChannel(monitoring.channel)}`}
       message="Read-only. Your own tracker is not heard."
-      action={{label: 'Stop monitoring', icon: 'stop', onPress: stopMonitoring}}
+      action={{
+        label: 'Stop monitoring',
+        icon: 'stop',
+        onPress: () => void radio.monitor.stopMonitoring(),
+      }}
     />
   );
 };
