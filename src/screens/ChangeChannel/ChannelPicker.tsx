@@ -25,8 +25,8 @@ interface Props {
 
 const PLAN_DESCRIPTIONS: Record<ChannelPlan, string> = {
   original: 'Works with both generations.',
-  planB: 'Extra channels. New generation only.',
-  hop240: 'Frequency hopping. New generation only.',
+  planB: 'Extra channels. New devices only.',
+  hop240: 'Frequency hopping. New devices only.',
 };
 
 export const ChannelPicker = ({choice, children}: Props) => {
@@ -44,7 +44,7 @@ export const ChannelPicker = ({choice, children}: Props) => {
       <PlanToggle plans={plans} value={plan} onChange={choice.setPlan} />
       <AppText variant="caption" color="textSecondary" align="center">
         {plans.length === 1
-          ? 'An original-generation device has only the Original plan.'
+          ? 'Original devices have only the Original plan.'
           : PLAN_DESCRIPTIONS[plan]}
       </AppText>
       <View style={styles.stepper}>

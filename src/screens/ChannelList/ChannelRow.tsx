@@ -84,6 +84,7 @@ export const ChannelRow = memo((props: Props) => {
             <AppText
               variant="caption"
               color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.text}>
               {signal.text}
             </AppText>

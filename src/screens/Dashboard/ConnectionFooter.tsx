@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   AppText,
   type ButtonAction,
@@ -31,6 +31,10 @@ export const ConnectionFooter = ({
   action,
 }: Props) => {
   const styles = useStyles();
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
+  if (action && isTextEnlarged) {
+    return <PillButton {...action} />;
+  }
   return (
     <View style={styles.row}>
       {!action && <Icon name={icon} color={tone} />}
@@ -41,12 +45,8 @@ export const ConnectionFooter = ({
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {title}
         </AppText>
-        {message !== undefined && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {message !== undefined && !isTextEnlarged && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {message}
           </AppText>
         )}

@@ -30,14 +30,16 @@ export const Dashboard = ({device}: {device: Device}) => {
       subtitle={`${DEVICE_KIND_LABELS.flightComputer} · #${device.serial}`}
       headerRight={<LiveStatusPill deviceId={deviceId} />}
       footer={<ArmingControls device={device} />}>
-      {isConnected && device.isInRecoveryMode ? (
-        <RecoveryModeCard device={device} />
-      ) : (
-        <TapZone onPress={handleTap}>
-          <LiveReadings device={device} onTap={handleTap} />
-          <ChannelsCard deviceId={deviceId} />
-        </TapZone>
-      )}
+      <TapZone onPress={handleTap}>
+        {isConnected && device.isInRecoveryMode ? (
+          <RecoveryModeCard device={device} />
+        ) : (
+          <>
+            <LiveReadings device={device} onTap={handleTap} />
+            <ChannelsCard deviceId={deviceId} />
+          </>
+        )}
+      </TapZone>
       <UpdateChangesCard deviceId={deviceId} />
       <BatteryTypePrompt deviceId={deviceId} />
       <SpeechEngineNotice />

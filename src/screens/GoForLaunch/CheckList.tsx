@@ -42,7 +42,7 @@ export const CheckList = ({readiness}: {readiness: LaunchReadiness}) => (
         key={label}
         tone="info"
         label={label}
-        detail="None is ticked below, so none was checked."
+        detail="None is ticked below."
       />
     ))}
   </>

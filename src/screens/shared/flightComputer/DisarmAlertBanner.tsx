@@ -26,7 +26,7 @@ import {
 import {SwitchOffDialog} from './SwitchOffDialog';
 
 /** Keeps the banner and a screen's footer below the center, which belongs to the tap zone. */
-const MAX_HEIGHT_FRACTION = 0.3;
+const MAX_HEIGHT_FRACTION = 0.345;
 
 const describeAlert = ({
   kind,
@@ -126,8 +126,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
+    gap: SPACING.xs,
+    paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
   message: {flexDirection: 'row', gap: SPACING.md},
