@@ -27,7 +27,7 @@ const MIN_APOGEE_DROP_M = 10;
 /** The longest time from apogee until a descent is confirmed. */
 const MAX_CONFIRMATION_MS = 20_000;
 
-export interface FlightProgress {
+interface FlightProgress {
   phase: FlightPhase;
   flight: TrackFlight;
 }
@@ -38,7 +38,7 @@ interface LiftoffContext {
   flight: TrackFlight | null;
   /** The last position at rest. */
   restingFix: TrackFix | null;
-  /** The latest fixes of the descent phase. */
+  /** The latest fixes of the descent phase, also after the landing. */
   driftFixes: TrackFix[];
 }
 
@@ -54,7 +54,7 @@ const canBeBoostError = (
   !isWellAbove(firstFix, restingFix) &&
   lastFix.timeMs - firstFix.timeMs < MAX_BOOST_MS;
 
-/** After a hard touchdown, a receiver can report a climb of hundreds of meters. */
+/** After a hard touchdown, a receiver can report a climb of hundreds of meters, and then the descent from there. */
 const canBeTouchdownError = (
   {firstFix}: Motion,
   driftFixes: TrackFix[],
@@ -76,18 +76,15 @@ export const isLiftoff = (
       (isSustainedDescent(motion) && !canBeBoostError(motion, restingFix))
     );
   }
-  if (isAirborne(phase)) {
-    return (
-      isSustainedClimb(motion) &&
-      isAfterAscent(flight, motion.firstFix) &&
-      !canBeTouchdownError(motion, driftFixes)
-    );
-  }
+  const isAscentOver = isAfterAscent(flight, motion.firstFix);
+  const isFlightMotion = isAirborne(phase)
+    ? isSustainedClimb(motion) && isAscentOver
+    : isSustainedClimb(motion) ||
+      (isSustainedDescent(motion) &&
+        restingFix !== null &&
+        isWellAbove(motion.firstFix, restingFix));
   return (
-    isSustainedClimb(motion) ||
-    (isSustainedDescent(motion) &&
-      restingFix !== null &&
-      isWellAbove(motion.firstFix, restingFix))
+    isFlightMotion && !(isAscentOver && canBeTouchdownError(motion, driftFixes))
   );
 };
 

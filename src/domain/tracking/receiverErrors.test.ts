@@ -30,18 +30,38 @@ describe.each([1000, 100])(
   },
 );
 
-describe('a reported climb at touchdown', () => {
-  const climbAtTouchdown = () =>
-    new PacketSeries().move(5).move(20, 100).move(200, -10, 5).move(10, 30);
+const descendToTouchdown = () =>
+  new PacketSeries().move(5).move(20, 100).move(200, -10, 5);
+
+describe.each([
+  ['at touchdown', 0, 'descent'],
+  ['after the landing is confirmed', 10, 'landed'],
+])('a reported climb %s', (_name, restS, phase) => {
+  const reportClimb = () => descendToTouchdown().move(restS).move(10, 30);
 
   it('starts no new flight', () => {
-    expect(climbAtTouchdown().buildTracks()).toMatchObject([
-      {phase: 'descent', flight: {pad: SERIES_PAD}},
+    expect(reportClimb().buildTracks()).toMatchObject([
+      {phase, flight: {pad: SERIES_PAD}},
     ]);
   });
 
   it('ends in a landing once the receiver has recovered', () => {
-    const series = climbAtTouchdown().move(30, -10).move(5);
+    const series = reportClimb().move(30, -10).move(5);
     expect(series.buildTrack().flight?.landing).toMatchObject(series.position);
+  });
+});
+
+describe('a real climb after the landing', () => {
+  it.each([
+    ['2 minutes later', () => descendToTouchdown().move(120)],
+    [
+      'seconds after the tracker is heard again',
+      () => descendToTouchdown().skip(300).move(10),
+    ],
+  ])('starts a new flight %s', (_name, createSeries) => {
+    expect(createSeries().move(10, 30).buildTracks()).toMatchObject([
+      {phase: 'landed'},
+      {phase: 'ascent'},
+    ]);
   });
 });

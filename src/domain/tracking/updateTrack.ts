@@ -75,7 +75,7 @@ export const EMPTY_TRACK: TrackState = {
   driftFixes: [],
 };
 
-export type TrackUpdate =
+type TrackUpdate =
   /** `points` holds the fixes that the packet added: none, its own, or a held one and its own. */
   | {type: 'continued'; track: TrackState; points: TrackPoint[]}
   /** The packet belongs to the next track, which starts from EMPTY_TRACK with `nextPackets`. */
@@ -179,7 +179,8 @@ const applyFlightRules = (
   const heightM = getHeightM(track, fix);
   const progress = advanceFlight({phase, flight}, motion, heightM);
   if (progress.phase !== 'descent') {
-    return {...track, ...progress, driftFixes: [], prediction: null};
+    const driftFixes = progress.phase === 'landed' ? track.driftFixes : [];
+    return {...track, ...progress, driftFixes, prediction: null};
   }
   const driftFixes = updateDriftWindow(track.driftFixes, fix);
   const prediction =
@@ -206,12 +207,12 @@ const isAfterTrackEnd = (
     fix.timeMs - lastFix.timeMs,
     receivedAt - lastFixPacket.receivedAt,
   );
-  const wasCarriedAway =
+  const wasRecovered =
     prediction !== null &&
     silenceMs > 1000 * prediction.timeToLandingS + MIN_RECOVERY_MS &&
     getDistanceM(prediction, fix) >
       MAX_LANDING_RADIUS_COUNT * prediction.radiusM;
-  return wasCarriedAway || silenceMs > MAX_TRACK_SILENCE_MS;
+  return wasRecovered || silenceMs > MAX_TRACK_SILENCE_MS;
 };
 
 const acceptPackets = (
