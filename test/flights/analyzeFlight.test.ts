@@ -121,15 +121,18 @@ describe('analyzeFlight', () => {
     );
   });
 
-  it('leaves the ignition shock out of the top acceleration', async () => {
-    const {recording, truth} = generateIdealFlight();
-    addError(recording, 'accelAxialG', -0.2, 0.1, 20);
-    expectWithin(
-      (await analyzeFlight(recording)).maxAxialG,
-      truth.maxAxialG,
-      0.1,
-    );
-  });
+  it.each([-0.2, 0])(
+    'ignores an ignition shock at %f s for the top acceleration',
+    async startS => {
+      const {recording, truth} = generateIdealFlight({sampleRateHz: 100});
+      addError(recording, 'accelAxialG', startS, 0.03, 30);
+      expectWithin(
+        (await analyzeFlight(recording)).maxAxialG,
+        truth.maxAxialG,
+        0.1,
+      );
+    },
+  );
 
   it('estimates the top speed of an altitude-only recording', async () => {
     const {recording, truth} = generateIdealFlight();

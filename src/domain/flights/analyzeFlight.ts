@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import {UserFacingError} from '../../utils/errors';
@@ -7,7 +8,12 @@ import {computeFingerprint} from './computeFingerprint';
 import {type Apogee, findApogee} from './findApogee';
 import {findLandingTimeMs} from './findLandingTime';
 import type {FlightSummary} from './flight';
-import type {FlightEvent, FlightEventName, RecordedEvent} from './flightEvent';
+import {
+  findEvent,
+  type FlightEvent,
+  type FlightEventName,
+  type RecordedEvent,
+} from './flightEvent';
 import {measureDescentRates} from './measureDescentRates';
 import type {Recording} from './recording';
 import {
@@ -19,6 +25,8 @@ import {
 import {findPeak, getRatePerS, getValueAt} from './timeSeries';
 
 const CLIMB_RATE_WINDOW_MS = 1000;
+/** The ignition shock can trigger the detection of liftoff, and then decays within this time. */
+const IGNITION_SHOCK_MS = 50;
 
 const findQuantityPeak = (
   samples: SampleColumns,
@@ -109,17 +117,18 @@ export const analyzeFlight = async (
     apogee.timeMs,
   );
   const peakSpeed = findQuantityPeak(samples, 'speedMps', apogee.timeMs);
-  // Thrust lasts from liftoff to the fastest climb. Other peaks are ignition and deployment shocks.
+  // Thrust lasts from ignition to the fastest climb. Later peaks are deployment shocks.
+  const thrustEndMs = peakClimb?.timeMs ?? apogee.timeMs - CLIMB_RATE_WINDOW_MS;
   const peakAxial = findQuantityPeak(
     samples,
     'accelAxialG',
-    peakClimb?.timeMs ?? apogee.timeMs - CLIMB_RATE_WINDOW_MS,
-    0,
+    thrustEndMs,
+    clamp(thrustEndMs / 2, 0, IGNITION_SHOCK_MS),
   );
   await yieldToEventLoop();
 
   const eventList = listEvents(recording, profile, apogee, peakClimb?.timeMs);
-  const landing = eventList.find(({name}) => name === 'landing');
+  const landing = findEvent(eventList, 'landing');
   const endMs = landing?.timeMs ?? Math.max(samples.timeMs.at(-1) ?? 0, 0);
   const maxVelMps =
     (peakSpeed ?? peakClimb)?.value ?? estimateMaxClimbRateMps(profile, apogee);

@@ -1,6 +1,6 @@
 import type {ChannelDeployment} from '../flightComputer/deploymentConfig';
 import type {CompleteFlight} from './flight';
-import {CHARGE_EVENT_NAMES} from './flightEvent';
+import {CHARGE_EVENT_NAMES, findEvent} from './flightEvent';
 
 export interface ChargeFiring {
   timeMs: number;
@@ -27,7 +27,7 @@ type ReportedFlight = Pick<
 export const getDeploymentReport = (flight: ReportedFlight): ChargeReport[] =>
   CHARGE_EVENT_NAMES.map((eventName, listIndex): ChargeReport => {
     const channelIndex = listIndex + 1;
-    const event = flight.eventList.find(({name}) => name === eventName);
+    const event = findEvent(flight.eventList, eventName);
     const rates = flight.descentRates.find(
       entry => entry.channelIndex === channelIndex,
     );

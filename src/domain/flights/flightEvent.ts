@@ -39,3 +39,8 @@ export interface FlightEvent extends RecordedEvent {
   /** Above the pad, with pressure spikes removed. */
   heightM: number;
 }
+
+export const findEvent = <Event extends RecordedEvent>(
+  events: readonly Event[],
+  name: FlightEventName,
+): Event | undefined => events.find(event => event.name === name);

@@ -1,5 +1,5 @@
 import type {ChargeDescentRates} from './flight';
-import {CHARGE_EVENT_NAMES, type RecordedEvent} from './flightEvent';
+import {CHARGE_EVENT_NAMES, findEvent, type RecordedEvent} from './flightEvent';
 import {roundMeasurement} from './samples';
 import {getRatePerS, type TimeSeries} from './timeSeries';
 
@@ -21,7 +21,7 @@ export const measureDescentRates = (
       : roundMeasurement(-getRatePerS(altitude, windowStartMs, windowEndMs), 1);
 
   const charges = CHARGE_EVENT_NAMES.flatMap((eventName, listIndex) => {
-    const event = events.find(({name}) => name === eventName);
+    const event = findEvent(events, eventName);
     return event ? [{channelIndex: listIndex + 1, timeMs: event.timeMs}] : [];
   });
 

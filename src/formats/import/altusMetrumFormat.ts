@@ -1,6 +1,7 @@
-import type {
-  FlightEventName,
-  RecordedEvent,
+import {
+  findEvent,
+  type FlightEventName,
+  type RecordedEvent,
 } from '../../domain/flights/flightEvent';
 import type {Recording} from '../../domain/flights/recording';
 import {STANDARD_GRAVITY_MPS2} from '../../domain/flights/samples';
@@ -122,8 +123,7 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
       samples,
       fixes: this.gps.fixes,
     };
-    const liftoffMs =
-      this.events.find(({name}) => name === 'liftoff')?.timeMs ?? 0;
+    const liftoffMs = findEvent(this.events, 'liftoff')?.timeMs ?? 0;
     const {rows} = this.gps;
     return {
       recording:
@@ -141,7 +141,7 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
     }
     this.stateText = stateText;
     const name = EVENT_BY_STATE.get(stateText.toLowerCase());
-    if (name && !this.events.some(event => event.name === name)) {
+    if (name && !findEvent(this.events, name)) {
       this.events.push({name, timeMs: this.collector.lastTimeMs});
       this.isAscending &&= name === 'liftoff' || name === 'burnout';
     }
