@@ -20,6 +20,7 @@ import {
 import {encodeUtf8} from '../../src/utils/utf8';
 import {launchTestApp} from '../support/createTestHarness';
 import {
+  exportAndDeleteFlight,
   generateRecording,
   getCompleteFlights,
   getOnlyFlight,
@@ -85,6 +86,19 @@ const KILL_CASES: KillCase[] = [
   {
     name: 'the end of a download',
     prepare: async harness => {
+      const {id} = await receiveRecording(harness, source);
+      return () => harness.services.flights.library.finalizeDownload(id);
+    },
+    expectedFlightCounts: [1],
+  },
+  {
+    name: 'the end of a download that replaces an import',
+    prepare: async harness => {
+      await storeRecording(harness, source);
+      await importContents(
+        harness,
+        (await exportAndDeleteFlight(harness)).bytes,
+      );
       const {id} = await receiveRecording(harness, source);
       return () => harness.services.flights.library.finalizeDownload(id);
     },

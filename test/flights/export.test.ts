@@ -15,6 +15,7 @@ import {DEFAULT_DEPLOYMENT_CONFIG} from '../../src/domain/flightComputer/deploym
 import {encodeUtf8} from '../../src/utils/utf8';
 import {launchTestApp} from '../support/createTestHarness';
 import {
+  exportAndDeleteFlight,
   exportFlight,
   generateRecording,
   getOnlyFlight,
@@ -49,11 +50,6 @@ const loadContent = async (harness: AppHarness) => {
   };
 };
 
-const deleteOnlyFlight = (harness: AppHarness) =>
-  harness.waitForResult(
-    harness.services.flights.library.deleteFlight(getOnlyFlight(harness).id),
-  );
-
 describe.each<[string, (harness: AppHarness) => Promise<unknown>]>([
   ['a downloaded flight', harness => storeRecording(harness, source)],
   [
@@ -70,8 +66,7 @@ describe.each<[string, (harness: AppHarness) => Promise<unknown>]>([
     await addFlight(harness);
     const flight = getOnlyFlight(harness);
     const content = await loadContent(harness);
-    const zip = await exportFlight(harness, flight.id);
-    await deleteOnlyFlight(harness);
+    const zip = await exportAndDeleteFlight(harness);
     return {harness, flight, content, zip};
   };
 
@@ -157,6 +152,32 @@ describe('export', () => {
     ).toEqual(['deployment-settings.json', 'flight.csv', 'flight.json']);
   });
 
+  it.each([
+    ['an altimeter', formatAltusMetrum],
+    ['a tracker', formatFeatherweightTracker],
+  ])(
+    'writes the waypoints of %s flight to GPX and KML',
+    async (_, formatLog) => {
+      const harness = await launchTestApp();
+      await importContents(harness, formatLog(source));
+      const {texts} = await exportFlight(harness, getOnlyFlight(harness).id);
+      const parser = new XMLParser();
+      const waypoints = [
+        {name: 'Pad'},
+        {name: 'Highest position'},
+        {name: 'Landing'},
+      ];
+      expect(parser.parse(texts['track.gpx'] ?? '').gpx.wpt).toMatchObject(
+        waypoints,
+      );
+      expect(
+        parser
+          .parse(texts['track.kml'] ?? '')
+          .kml.Document.Placemark.slice(0, -1),
+      ).toMatchObject(waypoints);
+    },
+  );
+
   it.each(['=SUM(A1)', '../x', '<a href="x">&', '..', 'Fusée 100%#?'])(
     'keeps the name %s as text',
     async name => {
@@ -215,9 +236,8 @@ describe('import of an edited zip', () => {
   const importEditedZip = async (
     edit: (texts: Record<string, string>) => Record<string, string>,
   ) => {
-    const {harness, flight} = await launchWithFlight();
-    const {texts} = await exportFlight(harness, flight.id);
-    await deleteOnlyFlight(harness);
+    const {harness} = await launchWithFlight();
+    const {texts} = await exportAndDeleteFlight(harness);
     return importContents(harness, zipSync(mapValues(edit(texts), encodeUtf8)));
   };
 

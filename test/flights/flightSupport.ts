@@ -70,6 +70,16 @@ export const exportFlight = async (harness: AppHarness, flightId: string) => {
   return {path, bytes, texts};
 };
 
+/** Exports the phone's only flight, then deletes it. */
+export const exportAndDeleteFlight = async (harness: AppHarness) => {
+  const {id} = getOnlyFlight(harness);
+  const zip = await exportFlight(harness, id);
+  await harness.waitForResult(
+    harness.services.flights.library.deleteFlight(id),
+  );
+  return zip;
+};
+
 export const listFlightFiles = (harness: AppHarness): string[] =>
   harness.phone.storage
     .listFilePaths()

@@ -1,6 +1,5 @@
 import escape from 'lodash/escape';
 import type {GeoPoint} from '../../domain/geo';
-import type {Track} from '../../domain/tracking/track';
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 /** Control characters, and every other character that XML 1.0 forbids. */
@@ -15,10 +14,11 @@ interface ExportedPosition extends GeoPoint {
 }
 
 /** `points` become the line; the optional fields become waypoints. */
-export interface ExportedTrack extends Partial<
-  Pick<Track, 'flight' | 'lastFix' | 'prediction'>
-> {
+export interface ExportedTrack {
   points: ExportedPosition[];
+  flight?: Record<'pad' | 'apogee' | 'landing', ExportedPosition | null> | null;
+  lastFix?: ExportedPosition | null;
+  prediction?: ExportedPosition | null;
 }
 
 const formatName = (name: string): string =>

@@ -3,6 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {selectCompleteFlight} from '../../core/flights/flights.selectors';
 import type {CompleteFlight} from '../../domain/flights/flight';
 import type {RecordedFix} from '../../domain/flights/recording';
+import {createExportedTrack} from '../../formats/export/createExportedTrack';
 import {
   EXPORT_FILE_NAMES,
   formatDeploymentSettings,
@@ -87,13 +88,7 @@ export class FlightExporter {
     );
     await appendText('manifest', formatManifest(flight, file.header.info));
     if (fixes.length > 0) {
-      const {startedAt} = flight;
-      const track = {
-        points: fixes.map(fix => ({
-          ...fix,
-          timeMs: startedAt === null ? null : startedAt + fix.timeMs,
-        })),
-      };
+      const track = createExportedTrack(flight, fixes);
       await yieldToEventLoop();
       await appendText('gpx', formatGpx(flight.name, track));
       await yieldToEventLoop();

@@ -15,7 +15,7 @@ import {toUserFacingError} from './flightErrors';
 import {createSamplesPath} from './FlightFiles';
 import type {FlightIndex} from './FlightIndex';
 import {type ReadFile, readPickedFiles} from './readPickedFiles';
-import {storeUniqueFlight, writeFlight} from './storeUniqueFlight';
+import {storeUniqueFlight} from './storeUniqueFlight';
 
 /** The share of the progress bar that reading takes; storing takes the rest. */
 const READING_SHARE = 0.85;
@@ -155,7 +155,7 @@ export class FlightImporter {
       const identity = index.createIdentity(name, {type: 'import'});
       return storeUniqueFlight(
         index,
-        await writeFlight(index, identity, recording, createSamplesPath()),
+        await index.writeFlight(identity, recording, createSamplesPath()),
       );
     });
   }

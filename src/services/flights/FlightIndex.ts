@@ -1,6 +1,9 @@
 import noop from 'lodash/noop';
 import {v4 as createUuid} from 'uuid';
-import {selectStoredFlights} from '../../core/flights/flights.selectors';
+import {
+  selectFlight,
+  selectStoredFlights,
+} from '../../core/flights/flights.selectors';
 import {
   type FlightChanges,
   flightRemoved,
@@ -11,14 +14,14 @@ import {getDeviceId} from '../../domain/devices/device';
 import {analyzeFlight} from '../../domain/flights/analyzeFlight';
 import type {CompleteFlight, Flight} from '../../domain/flights/flight';
 import {groupFlightsByLaunch} from '../../domain/flights/groupFlightsByLaunch';
-import type {RecordingInfo} from '../../domain/flights/recording';
+import type {Recording, RecordingInfo} from '../../domain/flights/recording';
 import type {RecordingFile} from '../../formats/recording/RecordingFile';
 import type {ServiceContext} from '../ServiceContext';
 import {runWithUserErrors} from './flightErrors';
 import type {FlightFiles, StoredRecording} from './FlightFiles';
 
 /** The part of a flight that does not come from its recording. */
-export type FlightIdentity = Pick<
+type FlightIdentity = Pick<
   Flight,
   'id' | 'name' | 'source' | 'addedAt' | 'launchGroupId' | 'isLaunchGroupManual'
 >;
@@ -109,15 +112,37 @@ export class FlightIndex {
     );
   }
 
+  /** Writes the recording to `samplesFile` and analyzes it. A failure leaves no file behind. */
+  async writeFlight(
+    identity: FlightIdentity,
+    recording: Recording,
+    samplesFile: string,
+  ): Promise<CompleteFlight> {
+    try {
+      await this.files.writeRecording(samplesFile, recording);
+      // Analyzing the stored values gives the same figures as an export of them.
+      return await this.buildFlightFromFile(identity, samplesFile);
+    } catch (error) {
+      await this.files.deleteFiles(samplesFile).catch(noop);
+      throw error;
+    }
+  }
+
   /**
-   * Adds the flight, or replaces the one with its id. A failed save does not
-   * reject: the recording is in storage, and storageHealth tells the user.
+   * Adds the flight, and removes the one with its id and the one with
+   * `replacedId` in the same save. A failed save does not reject: the
+   * recording is in storage, and storageHealth tells the user.
    */
-  async storeFlight(flight: Flight): Promise<void> {
-    const replacedFile = this.flights.find(
-      ({id}) => id === flight.id,
+  async storeFlight(flight: Flight, replacedId = flight.id): Promise<void> {
+    const {store} = this.context;
+    const replacedFile = selectFlight(
+      store.getState(),
+      replacedId,
     )?.samplesFile;
-    this.context.store.dispatch(flightStored(flight));
+    store.dispatch(flightStored(flight));
+    if (replacedId !== flight.id) {
+      store.dispatch(flightRemoved(replacedId));
+    }
     this.regroupFlights();
     const isSaved = await this.trySaveState();
     if (isSaved && replacedFile && replacedFile !== flight.samplesFile) {

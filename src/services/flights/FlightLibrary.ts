@@ -25,6 +25,7 @@ import type {TrackingServices} from '../tracking/createTrackingServices';
 import {requireFlight} from './flightErrors';
 import {createSamplesPath} from './FlightFiles';
 import type {FlightIndex} from './FlightIndex';
+import {storeDownloadedFlight} from './storeUniqueFlight';
 
 /** What downloads and the user can do to the stored flights. Every rejection is a UserFacingError. */
 export class FlightLibrary {
@@ -89,7 +90,7 @@ export class FlightLibrary {
       const flight = this.getFlight(flightId);
       if (!isCompleteFlight(flight)) {
         const file = await this.index.files.openVerifiedRecording(flight);
-        await this.index.storeFlight({
+        await storeDownloadedFlight(this.index, {
           ...(await this.index.buildFlight(flight, flight, file)),
           deviceId: flight.deviceId,
           deviceName: flight.deviceName,

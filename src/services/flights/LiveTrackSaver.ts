@@ -12,7 +12,6 @@ import type {ServiceContext, Startable} from '../ServiceContext';
 import type {TrackingServices} from '../tracking/createTrackingServices';
 import {createSamplesPath, TRACK_COPY_EXTENSION} from './FlightFiles';
 import type {FlightIndex} from './FlightIndex';
-import {writeFlight} from './storeUniqueFlight';
 
 const RETRY_DELAY_MS = 10_000;
 
@@ -116,7 +115,7 @@ export class LiveTrackSaver implements Startable {
       : this.index.createIdentity(name, source);
     const samplesFile = createSamplesPath(TRACK_COPY_EXTENSION);
     await this.index.storeFlight(
-      await writeFlight(this.index, identity, recording, samplesFile),
+      await this.index.writeFlight(identity, recording, samplesFile),
     );
   }
 }

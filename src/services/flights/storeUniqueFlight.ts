@@ -1,4 +1,4 @@
-import noop from 'lodash/noop';
+import pick from 'lodash/pick';
 import {
   isMoreDetailed,
   isSameRecordedFlight,
@@ -7,25 +7,16 @@ import {
   type CompleteFlight,
   isCompleteFlight,
 } from '../../domain/flights/flight';
-import type {Recording} from '../../domain/flights/recording';
-import type {FlightIdentity, FlightIndex} from './FlightIndex';
+import type {FlightIndex} from './FlightIndex';
 
-/** Writes the recording to `samplesFile` and analyzes it. A failure leaves no file behind. */
-export const writeFlight = async (
-  index: FlightIndex,
-  identity: FlightIdentity,
-  recording: Recording,
-  samplesFile: string,
-): Promise<CompleteFlight> => {
-  try {
-    await index.files.writeRecording(samplesFile, recording);
-    // Analyzing the stored values gives the same figures as an export of them.
-    return await index.buildFlightFromFile(identity, samplesFile);
-  } catch (error) {
-    await index.files.deleteFiles(samplesFile).catch(noop);
-    throw error;
-  }
-};
+const findStoredCopies = (index: FlightIndex, flight: CompleteFlight) =>
+  index.flights
+    .filter(isCompleteFlight)
+    .filter(other => isSameRecordedFlight(other, flight));
+
+/** Returns the fields that a flight takes over from the copy that it replaces. */
+const pickRetainedFields = (stored: CompleteFlight) =>
+  pick(stored, 'name', 'addedAt', 'launchGroupId', 'isLaunchGroupManual');
 
 /**
  * Stores `flight` unless the phone already has it. A stored copy that is
@@ -35,9 +26,7 @@ export const storeUniqueFlight = async (
   index: FlightIndex,
   flight: CompleteFlight,
 ): Promise<{flightId: string; isDuplicate: boolean}> => {
-  const stored = index.flights
-    .filter(isCompleteFlight)
-    .find(other => isSameRecordedFlight(other, flight));
+  const [stored] = findStoredCopies(index, flight);
   if (stored === undefined) {
     await index.storeFlight(flight);
     return {flightId: flight.id, isDuplicate: false};
@@ -52,15 +41,27 @@ export const storeUniqueFlight = async (
   if (isDuplicate) {
     await index.files.deleteFiles(flight.samplesFile);
   } else {
-    const {id, name, addedAt, launchGroupId, isLaunchGroupManual} = stored;
     await index.storeFlight({
       ...flight,
-      id,
-      name,
-      addedAt,
-      launchGroupId,
-      isLaunchGroupManual,
+      ...pickRetainedFields(stored),
+      id: stored.id,
     });
   }
   return {flightId: stored.id, isDuplicate};
+};
+
+/**
+ * Stores a downloaded flight. It replaces an imported or recovered copy,
+ * because only the device's own bytes match the entry in its flight list.
+ */
+export const storeDownloadedFlight = (
+  index: FlightIndex,
+  flight: CompleteFlight,
+): Promise<void> => {
+  const copy = findStoredCopies(index, flight).find(
+    ({source}) => source.type === 'import' || source.type === 'recovered',
+  );
+  return copy
+    ? index.storeFlight({...flight, ...pickRetainedFields(copy)}, copy.id)
+    : index.storeFlight(flight);
 };
