@@ -19,7 +19,6 @@ const VARIANTS: Record<string, PhoneProfile> = {
     safeAreaInsets: {top: 20, bottom: 0},
   },
   imperial: {...DEFAULT_PHONE, query: {units: 'imperial'}},
-  'large-text': {...DEFAULT_PHONE, query: {fontScale: '2'}},
   tall: {...DEFAULT_PHONE, viewport: {width: 390, height: 1500}},
 };
 const VARIANTS_FOR_EVERY_SCREEN = ['light', 'dark'];

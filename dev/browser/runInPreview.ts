@@ -1,6 +1,7 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {setTimeout} from 'node:timers/promises';
 import type {Browser} from 'playwright-core';
 import {build, createServer, preview} from 'vite';
 import {launchChromium} from './launchChromium';
@@ -10,6 +11,7 @@ const SERVER_CONFIG = {
   logLevel: 'error',
 } as const;
 const WORKER_COUNT = 2;
+const TASK_TIMEOUT_MS = 300_000;
 
 export interface BrowserTask {
   name: string;
@@ -54,6 +56,11 @@ export const startBundleServer = async (): Promise<RunningServer> => {
   };
 };
 
+const rejectAfterTimeout = async (): Promise<never> => {
+  await setTimeout(TASK_TIMEOUT_MS, null, {ref: false});
+  throw new Error(`Task still running after ${TASK_TIMEOUT_MS} ms`);
+};
+
 /** Runs the tasks, prints each result, and sets the exit code to 1 when one fails. */
 export const runInPreview = async (
   startServer: () => Promise<RunningServer>,
@@ -66,7 +73,10 @@ export const runInPreview = async (
   const runWorker = async () => {
     for (let task = queue.shift(); task; task = queue.shift()) {
       try {
-        await task.run(browser, server.baseUrl);
+        await Promise.race([
+          task.run(browser, server.baseUrl),
+          rejectAfterTimeout(),
+        ]);
         console.log(`ok    ${task.name}`);
       } catch (error) {
         failureCount += 1;
@@ -78,5 +88,7 @@ export const runInPreview = async (
   await browser.close();
   await server.close();
   console.log(`${tasks.length - failureCount} passed, ${failureCount} failed`);
-  process.exitCode = failureCount === 0 && tasks.length > 0 ? 0 : 1;
+  if (failureCount > 0 || tasks.length === 0) {
+    process.exitCode = 1;
+  }
 };

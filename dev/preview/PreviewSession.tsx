@@ -10,7 +10,6 @@ import {playLogFile} from '../replay/playLogFile';
 import {DEFAULT_SCENARIO_NAME, SCENARIOS} from '../scenarios/allScenarios';
 import type {Route} from '../scenarios/Scenario';
 import {chooseFiles, downloadFile, readBrowserFile} from './browserFiles';
-import {emulateFontScale} from './emulateFontScale';
 
 declare global {
   interface Window {
@@ -50,7 +49,7 @@ export class PreviewSession {
 
   constructor(private readonly root: Root) {}
 
-  /** Query parameters: `scenario`, `speed`, `units` and `fontScale`. */
+  /** Query parameters: `scenario`, `speed` and `units`. */
   async start(query: URLSearchParams): Promise<void> {
     const name = query.get('scenario') ?? DEFAULT_SCENARIO_NAME;
     const scenario = SCENARIOS.find(candidate => candidate.name === name);
@@ -61,7 +60,6 @@ export class PreviewSession {
     const {harness} = this;
     harness.phone.chooseFiles = chooseFiles;
     harness.phone.fileShares.subscribe(downloadFile);
-    emulateFontScale(Number(query.get('fontScale') ?? 1));
     await harness.launchApp();
     if (query.get('units') === 'imperial') {
       harness.services.store.dispatch(settingsChanged({units: 'imperial'}));

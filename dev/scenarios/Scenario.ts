@@ -24,7 +24,7 @@ export interface Scenario {
   description: string;
   /** Runs on a launched app, before it is rendered. Returns the screen to open above Devices. */
   setUp: (harness: AppHarness) => Promise<Route | void> | Route | void;
-  /** Also captured at 320 × 568, in imperial units and with 200% text. */
+  /** Also captured at 320 × 568, in imperial units, and on a tall screen that shows all of it. */
   isMainScreen?: boolean;
   /** Further screenshots, each taken after its actions on a fresh run of the scenario. */
   interactions?: Record<string, (app: AppDriver) => Promise<void>>;
