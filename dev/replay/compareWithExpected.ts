@@ -7,7 +7,7 @@ export const POSITION_TOLERANCE_M = 25;
 const TIME_TOLERANCE_S = 2;
 const DEFAULT_TOLERANCE_RATIO = 0.01;
 
-export interface ExpectedTrack {
+interface ExpectedTrack {
   trackerName?: string;
   gpsApogeeM: number;
   pad: GeoPoint;

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import {createMemorySource} from '../../src/formats/ByteSource';
+import {createMemorySource} from '../sampleLogs/createMemorySource';
 import {readLogFile} from '../../src/formats/import/readLogFile';
 import {splitLogIntoFlights} from '../../src/formats/tracks/splitLogIntoFlights';
 import type {TrackerLog} from '../../src/formats/tracks/trackerLog';
@@ -14,9 +14,9 @@ import {
 const PAD_TIME_MS = 10_000;
 
 /** Starts the log shortly before its first liftoff, and moves it to the present so that its fixes are current. */
-const cueLog = async (log: TrackerLog): Promise<TrackerLog> => {
-  const [first] = await splitLogIntoFlights(log);
-  const startTimeMs = (first?.track.flight?.liftoffTimeMs ?? 0) - PAD_TIME_MS;
+const shiftLogToPresent = async (log: TrackerLog): Promise<TrackerLog> => {
+  const [firstTrack] = await splitLogIntoFlights(log);
+  const startTimeMs = (firstTrack?.flight?.liftoffTimeMs ?? 0) - PAD_TIME_MS;
   const rows = log.rows.filter(({timeMs}) => timeMs >= startTimeMs);
   const shiftMs = Date.now() + START_DELAY_MS - (rows[0]?.timeMs ?? 0);
   const firstFix = rows.find(({fix}) => fix !== 'none');
@@ -32,8 +32,8 @@ const cueLog = async (log: TrackerLog): Promise<TrackerLog> => {
 
 /**
  * Plays the tracker with the most rows of a log file through a newly connected
- * ground station, follows it, and moves the phone to the station. It runs in a browser too. Rejects with
- * UserFacingError when the file is refused.
+ * ground station, follows it, and moves the phone to the station. It runs in a
+ * browser too. Rejects with UserFacingError when the file is refused.
  */
 export const playLogFile = async (
   harness: AppHarness,
@@ -54,7 +54,7 @@ export const playLogFile = async (
   const playback = playTrackerLog(
     harness,
     station,
-    await harness.waitForResult(cueLog(log)),
+    await harness.waitForResult(shiftLogToPresent(log)),
   );
   const {lat, lon} = station.position;
   harness.phone.setPosition({lat, lon});

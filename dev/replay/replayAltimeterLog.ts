@@ -1,25 +1,16 @@
-import {readFileSync, statSync} from 'node:fs';
 import {basename, dirname, extname, join, resolve} from 'node:path';
 import {selectFlights} from '../../src/core/flights/flights.selectors';
 import {isCompleteFlight} from '../../src/domain/flights/flight';
 import type {RecordedEvent} from '../../src/domain/flights/flightEvent';
-import type {Recording} from '../../src/domain/flights/recording';
 import {getZipFileName} from '../../src/formats/export/exportFiles';
 import {encodeRecording} from '../../src/formats/recording/recordingCodec';
-import type {TrackerLog} from '../../src/formats/tracks/trackerLog';
-import type {PickedFile} from '../../src/platform/PlatformAdapters';
-import {readPickedFiles} from '../../src/services/flights/readPickedFiles';
 import {UserFacingError} from '../../src/utils/errors';
 import type {AppHarness} from '../harness/AppHarness';
+import type {AltimeterLog} from './readReplayFiles';
 import {writeExportZip} from './writeExportZip';
 
 /** Virtual time. The largest recording takes about 30 minutes on the simulated link. */
-const TIMEOUT_MS = 4 * 60 * 60_000;
-
-interface AltimeterLog {
-  fileName: string;
-  recording: Recording;
-}
+const DOWNLOAD_TIMEOUT_MS = 4 * 60 * 60_000;
 
 export interface ReplayedFlight {
   apogeeM: number;
@@ -29,41 +20,6 @@ export interface ReplayedFlight {
   sampleCount: number;
   events: RecordedEvent[];
 }
-
-/** Reads synchronously, because virtual time would run on during a real read. */
-const pickFile = (harness: AppHarness, filePath: string): PickedFile => ({
-  name: filePath,
-  byteCount: statSync(filePath).size,
-  copyTo: path =>
-    harness.services.adapters.fileStore.writeBytes(
-      path,
-      readFileSync(filePath),
-    ),
-});
-
-/** Reads the files as the app's import does. Rejects with UserFacingError for the first refused file. */
-export const readReplayFiles = async (
-  harness: AppHarness,
-  filePaths: string[],
-): Promise<{altimeterLogs: AltimeterLog[]; trackerLogs: TrackerLog[]}> => {
-  const pickedFiles = filePaths.map(filePath => pickFile(harness, filePath));
-  const files = await harness.waitForResult(
-    readPickedFiles(harness.services.adapters, pickedFiles),
-    TIMEOUT_MS,
-  );
-  const refused = files.find(({error}) => error);
-  if (refused) {
-    throw new UserFacingError(
-      `${basename(refused.fileName)}: ${refused.error?.message}`,
-    );
-  }
-  return {
-    altimeterLogs: files.flatMap(({fileName, log}) =>
-      log?.recording ? [{fileName, recording: log.recording}] : [],
-    ),
-    trackerLogs: files.flatMap(({log}) => log?.trackerLogs ?? []),
-  };
-};
 
 /** Logs of different flights often share a file name, so the zip is named after the directory too. */
 const getZipName = (filePath: string): string =>
@@ -88,7 +44,7 @@ export const replayAltimeterLog = async (
   await harness.connectDevice(computer);
   await harness.waitForResult(
     services.transfers.downloader.downloadAll(),
-    TIMEOUT_MS,
+    DOWNLOAD_TIMEOUT_MS,
   );
   computer.powerOff();
 

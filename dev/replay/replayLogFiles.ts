@@ -3,15 +3,12 @@ import {selectFlights} from '../../src/core/flights/flights.selectors';
 import {LINK_LOST_AFTER_MS} from '../../src/domain/tracking/radioLink';
 import type {AppHarness} from '../harness/AppHarness';
 import {runWithHarness} from '../harness/runWithHarness';
-import {
-  readReplayFiles,
-  replayAltimeterLog,
-  type ReplayedFlight,
-} from './replayAltimeterLog';
+import {readReplayFiles} from './readReplayFiles';
+import {replayAltimeterLog, type ReplayedFlight} from './replayAltimeterLog';
 import {type ReplayedTrack, replayTrackerLogs} from './replayTrackerLogs';
 import {writeExportZip} from './writeExportZip';
 
-export interface ReplayResult {
+interface ReplayResult {
   flights: ReplayedFlight[];
   tracks: ReplayedTrack[];
 }

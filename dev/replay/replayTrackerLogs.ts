@@ -10,7 +10,7 @@ import {playTrackerLog} from './playTrackerLog';
 /** Time for the last packet to cross the link and reach its file. */
 const SETTLE_TIME_MS = 2000;
 
-export interface ReplayedTrailPoint extends GeoPoint {
+interface ReplayedTrailPoint extends GeoPoint {
   heightM: number | null;
   phase: FlightPhase;
   prediction: (GeoPoint & {radiusM: number}) | null;

@@ -14,7 +14,7 @@ export interface ScoredFlight {
   landing: GeoPoint;
 }
 
-export interface PredictionScore {
+interface PredictionScore {
   sampleCount: number;
   medianErrorM: number;
   medianLastFixErrorM: number;

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import {DEFAULT_DEPLOYMENT_CONFIG} from '../../src/domain/flightComputer/deploymentConfig';
 import type {Recording} from '../../src/domain/flights/recording';
 import {
@@ -92,8 +93,7 @@ export const generateIdealFlight = (overrides: IdealFlightOptions = {}) => {
     samples.speedMps[index] = Math.abs(climbMps);
     samples.accelAxialG[index] = axialG + getNoise(0.05);
     samples.accelLateralG[index] = 0.1 + getNoise(0.1);
-    samples.tiltDeg[index] =
-      Math.min(Math.max(timeMs / 200, 0), 120) + 3 + getNoise(1);
+    samples.tiltDeg[index] = clamp(timeMs / 200, 0, 120) + 3 + getNoise(1);
   }
 
   const recording: Recording = {

@@ -4,9 +4,3 @@ export interface ByteSource {
   /** Returns fewer than `byteCount` bytes at the end of the content. */
   readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
 }
-
-export const createMemorySource = (bytes: Uint8Array): ByteSource => ({
-  byteCount: bytes.length,
-  readBytes: (offset, byteCount) =>
-    Promise.resolve(bytes.subarray(offset, offset + byteCount)),
-});

@@ -21,7 +21,7 @@ import {
   uint32,
 } from '../utils/binary/numberCodecs';
 
-export const DEPLOYMENT_CONFIG_BYTE_COUNT = 37;
+const DEPLOYMENT_CONFIG_BYTE_COUNT = 37;
 
 const storedChannelCodec = struct({
   trigger: enumeration(DEPLOYMENT_TRIGGERS),

@@ -28,9 +28,6 @@ import {
   withRadioChannel,
 } from './fieldCodecs';
 
-/** The size of a packet with radio figures. */
-export const MAX_TRACKER_PACKET_BYTE_COUNT = 44;
-
 /** The layout on the wire and inside a track file. */
 export const trackerPacketCodec: Codec<TrackerPacket> = struct({
   trackerSerial: serialCodec,

@@ -160,7 +160,7 @@ describe('analyzeFlight', () => {
     ).toEqual(['liftoff', 'burnout', 'apogee', 'channel2Fired', 'landing']);
   });
 
-  it('reports no landing for a log that ends on the way down', async () => {
+  it('reports no landing for a log that ends during the descent', async () => {
     const {recording, truth} = generateIdealFlight();
     const endS = Math.floor(truth.landingS - 3);
     expect(await analyzeFlight(cutAt(recording, endS))).toMatchObject({
@@ -169,7 +169,7 @@ describe('analyzeFlight', () => {
     });
   });
 
-  it('reports no apogee event for a log that ends on the way up', async () => {
+  it('reports no apogee event for a log that ends during the ascent', async () => {
     const {eventList} = await analyzeFlight(
       cutAt(generateIdealFlight().recording, 8),
     );
@@ -230,7 +230,7 @@ describe('deployment report', () => {
     expect(main?.firing?.descentRateAfterMps).toBeNull();
   });
 
-  it('invents no setting for a flight without any', async () => {
+  it('reports no setting for a flight without any', async () => {
     const report = await createReport({
       ...generateIdealFlight().recording,
       deploymentConfig: null,

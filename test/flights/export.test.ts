@@ -145,7 +145,7 @@ describe('export', () => {
     );
   });
 
-  it('adds GPX and KML only when there is a track', async () => {
+  it('has no GPX and no KML without a track', async () => {
     const {harness, flight} = await launchWithFlight();
     expect(
       Object.keys((await exportFlight(harness, flight.id)).texts).sort(),

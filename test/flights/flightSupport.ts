@@ -12,7 +12,7 @@ import {
 } from '../../src/domain/flights/flight';
 import type {ImportResult} from '../../src/domain/flights/importResult';
 import type {Recording} from '../../src/domain/flights/recording';
-import {createMemorySource} from '../../src/formats/ByteSource';
+import {createMemorySource} from '../../dev/sampleLogs/createMemorySource';
 import {readLogFile} from '../../src/formats/import/readLogFile';
 import {decodeUtf8, encodeUtf8} from '../../src/utils/utf8';
 

@@ -1,7 +1,10 @@
 import {getDestination} from '../../src/domain/geo';
 import type {FullTrack, ReceivedPacket} from '../../src/domain/tracking/track';
-import {TrackBuilder} from '../../src/domain/tracking/TrackBuilder';
-import type {TrackerPacket} from '../../src/domain/tracking/trackerPacket';
+import {
+  SEQUENCE_RANGE,
+  type TrackerPacket,
+} from '../../src/domain/tracking/trackerPacket';
+import {TrackSplitter} from '../../src/domain/tracking/TrackSplitter';
 
 export const SERIES_PAD = {lat: 40.5, lon: -119, altitudeM: 1200};
 const SERIES_START_TIME_MS = Date.UTC(2026, 8, 12, 17);
@@ -39,7 +42,7 @@ export class PacketSeries {
     this.packets.push({
       packet: createPacket({
         ...this.position,
-        sequence: this.packets.length % 2 ** 16,
+        sequence: this.packets.length % SEQUENCE_RANGE,
         fixTimeMs: this.timeMs,
         ...fields,
       }),
@@ -87,16 +90,9 @@ export class PacketSeries {
   }
 
   buildTracks(): FullTrack[] {
-    const builders = [new TrackBuilder()];
-    for (const received of this.packets) {
-      const nextPackets = builders.at(-1)?.addPacket(received);
-      if (nextPackets) {
-        const builder = new TrackBuilder();
-        nextPackets.forEach(packet => builder.addPacket(packet));
-        builders.push(builder);
-      }
-    }
-    return builders.map(builder => builder.getFullTrack());
+    const splitter = new TrackSplitter();
+    this.packets.forEach(received => splitter.addPacket(received));
+    return splitter.getFullTracks();
   }
 
   /** Throws unless the packets form exactly one track. */

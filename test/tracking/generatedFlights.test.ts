@@ -6,7 +6,7 @@ import {selectFollowedTracker} from '../../src/core/tracking/tracking.selectors'
 import {getDistanceM} from '../../src/domain/geo';
 import {getGpsApogeeM} from '../../src/domain/tracking/track';
 import {isPositionFresh} from '../../src/domain/tracking/trackerState';
-import {createMemorySource} from '../../src/formats/ByteSource';
+import {createMemorySource} from '../../dev/sampleLogs/createMemorySource';
 import {readCsvTable} from '../../src/formats/csv/readCsvTable';
 import {FEATHERWEIGHT_TRACK_FORMATS} from '../../src/formats/tracks/featherweightFormats';
 import {encodeUtf8} from '../../src/utils/utf8';

@@ -111,7 +111,7 @@ describe('after an app kill', () => {
     },
   );
 
-  it("drops a stranger's track without a flight after a day", async () => {
+  it("deletes another flyer's track without a flight after a day", async () => {
     const {harness, restartOutOfRange, listTrackFiles} = await startTracking();
     harness.simulation.addTracker({serial: 77});
     await harness.advanceTime(3000);
@@ -131,7 +131,7 @@ describe('checkpoint', () => {
     return {...setup, trackId: trackId ?? '', track};
   };
 
-  it('spares the start-up the records before it', async () => {
+  it('lets start-up skip the records before it', async () => {
     const {harness, trackId, track, getTracker, restartOutOfRange} =
       await trackPastCheckpoint();
     harness.phone.storage

@@ -37,7 +37,7 @@ describe('two trackers', () => {
     expect(listTrackFiles()).toHaveLength(2);
   });
 
-  it('leave the second a stranger that never takes over', async () => {
+  it('keep the first one followed after it stops transmitting', async () => {
     const {harness, tracker} = await addSecondTracker();
     tracker.stopPackets();
     await harness.advanceTime(60_000);

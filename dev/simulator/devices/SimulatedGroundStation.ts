@@ -22,7 +22,6 @@ const DWELL_TIMES_MS = {original: 150, new: 5};
 export interface GroundStationOptions extends RadioDeviceOptions {
   fixAgeMs?: number | null;
   hasGpsTime?: boolean;
-  packetLossProbability?: number;
 }
 
 export class SimulatedGroundStation
@@ -33,7 +32,7 @@ export class SimulatedGroundStation
   /** The age of the fix that it reports; null without a fix. */
   fixAgeMs: number | null;
   hasGpsTime: boolean;
-  packetLossProbability: number;
+  packetLossProbability = 0;
 
   constructor(options: GroundStationOptions, environment: RadioEnvironment) {
     super(
@@ -44,7 +43,6 @@ export class SimulatedGroundStation
     this.position = options.position ?? LAUNCH_SITE;
     this.fixAgeMs = options.fixAgeMs === undefined ? 0 : options.fixAgeMs;
     this.hasGpsTime = options.hasGpsTime ?? true;
-    this.packetLossProbability = options.packetLossProbability ?? 0;
     this.radio.receivers.push(this);
     this.connected.subscribe(() => this.radio.changes.emit());
     this.disconnected.subscribe(() => this.radio.changes.emit());

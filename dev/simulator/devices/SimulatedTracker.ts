@@ -3,7 +3,10 @@ import {
   type RadioChannel,
 } from '../../../src/domain/radio/channelPlans';
 import type {TrackerOptions} from '../../../src/domain/radio/trackerOptions';
-import type {TrackerPacket} from '../../../src/domain/tracking/trackerPacket';
+import {
+  SEQUENCE_RANGE,
+  type TrackerPacket,
+} from '../../../src/domain/tracking/trackerPacket';
 import type {AckStatus} from '../../../src/protocol/messages';
 import {encodeTrackerRecording} from '../flight/encodeFlightRecordings';
 import type {Rocket} from '../flight/Rocket';
@@ -17,8 +20,6 @@ import {
   SimulatedRadioDevice,
 } from './SimulatedRadioDevice';
 import {TrackerGps} from './TrackerGps';
-
-const SEQUENCE_RANGE = 2 ** 16;
 
 export interface SimulatedTrackerOptions extends RadioDeviceOptions {
   transmitIntervalMs?: number;

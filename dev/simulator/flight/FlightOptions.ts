@@ -5,10 +5,7 @@ export interface FlightOptions {
   /** Drag deceleration is this times the square of the airspeed. */
   dragPerM: number;
   railTiltDeg: number;
-  railBearingDeg: number;
   windSpeedMps: number;
-  /** The direction that the wind blows toward. */
-  windBearingDeg: number;
   drogueDescentMps: number;
   mainDescentMps: number;
   /** An unstable rocket tumbles, and passes 90° of tilt 1.5 s after liftoff. */
@@ -22,9 +19,7 @@ export const DEFAULT_FLIGHT_OPTIONS: FlightOptions = {
   burnTimeS: 2.4,
   dragPerM: 0.0006,
   railTiltDeg: 3,
-  railBearingDeg: 20,
   windSpeedMps: 6,
-  windBearingDeg: 55,
   drogueDescentMps: 22,
   mainDescentMps: 6,
   isUnstable: false,

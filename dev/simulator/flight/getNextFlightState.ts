@@ -1,9 +1,12 @@
 import clamp from 'lodash/clamp';
+import {STANDARD_GRAVITY_MPS2} from '../../../src/domain/flights/samples';
 import type {FlightOptions} from './FlightOptions';
 import type {FlightState} from './FlightState';
 
-const GRAVITY_MPS2 = 9.80665;
 const RAIL_LENGTH_M = 3;
+const RAIL_BEARING_DEG = 20;
+/** The direction that the wind blows toward. */
+const WIND_BEARING_DEG = 55;
 const INFLATION_TIME_MS = 1000;
 const TUMBLE_START_S = 0.3;
 const TUMBLE_RATE_DEG_PER_S = 75;
@@ -20,7 +23,7 @@ const getDragPerM = (
   ejections: EjectionTimesMs,
 ): number => {
   const getCanopyDrag = (descentMps: number, ejectedAtMs = Infinity) =>
-    (GRAVITY_MPS2 / descentMps ** 2) *
+    (STANDARD_GRAVITY_MPS2 / descentMps ** 2) *
     clamp((timeMs - ejectedAtMs) / INFLATION_TIME_MS, 0, 1) ** 2;
   return Math.max(
     options.dragPerM,
@@ -66,8 +69,8 @@ export const getNextFlightState = (
   const isBurning = timeMs <= options.burnTimeS * 1000;
   const tiltDeg = getTiltDeg(state, options, ejections);
   const tiltRad = tiltDeg * RADIANS_PER_DEGREE;
-  const railRad = options.railBearingDeg * RADIANS_PER_DEGREE;
-  const windRad = options.windBearingDeg * RADIANS_PER_DEGREE;
+  const railRad = RAIL_BEARING_DEG * RADIANS_PER_DEGREE;
+  const windRad = WIND_BEARING_DEG * RADIANS_PER_DEGREE;
   const axisEast = Math.sin(tiltRad) * Math.sin(railRad);
   const axisNorth = Math.sin(tiltRad) * Math.cos(railRad);
   const axisUp = Math.cos(tiltRad);
@@ -86,7 +89,7 @@ export const getNextFlightState = (
 
   const eastMps = state.eastMps + forceEast * stepS;
   const northMps = state.northMps + forceNorth * stepS;
-  const upMps = state.upMps + (forceUp - GRAVITY_MPS2) * stepS;
+  const upMps = state.upMps + (forceUp - STANDARD_GRAVITY_MPS2) * stepS;
   const heightM = state.heightM + upMps * stepS;
   if (heightM <= 0) {
     return {
@@ -118,8 +121,9 @@ export const getNextFlightState = (
     northMps,
     upMps,
     tiltDeg,
-    axialG: axialMps2 / GRAVITY_MPS2,
+    axialG: axialMps2 / STANDARD_GRAVITY_MPS2,
     lateralG:
-      Math.sqrt(Math.max(0, totalMps2 ** 2 - axialMps2 ** 2)) / GRAVITY_MPS2,
+      Math.sqrt(Math.max(0, totalMps2 ** 2 - axialMps2 ** 2)) /
+      STANDARD_GRAVITY_MPS2,
   };
 };

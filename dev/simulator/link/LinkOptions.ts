@@ -4,8 +4,6 @@ export interface LinkOptions {
   connectionIntervalMs: number;
   /** In each direction. */
   packetsPerEvent: number;
-  /** The packets that the phone's stack buffers before a write without response has to wait. */
-  writeBufferPacketCount: number;
   /** The three probabilities apply to each notification. */
   dropProbability: number;
   duplicateProbability: number;
@@ -18,7 +16,6 @@ export const DEFAULT_LINK_OPTIONS: LinkOptions = {
   mtu: 185,
   connectionIntervalMs: 30,
   packetsPerEvent: 4,
-  writeBufferPacketCount: 8,
   dropProbability: 0,
   duplicateProbability: 0,
   corruptProbability: 0,

@@ -9,6 +9,9 @@ import {getDelayToNextPeriodMs, TimerGroup} from '../TimerGroup';
 import type {LinkOptions} from './LinkOptions';
 import {NotificationQueue} from './NotificationQueue';
 
+/** The packets that the phone's stack buffers before a write without response has to wait. */
+const WRITE_BUFFER_PACKET_COUNT = 8;
+
 interface DeviceEndpoint {
   onWrite: (bytes: Uint8Array) => void;
   onClose: () => void;
@@ -143,7 +146,7 @@ export class SimulatedConnection implements LinkConnection {
 
   private resolveBufferedWrites(): void {
     this.queuedWrites
-      .slice(0, this.options.writeBufferPacketCount)
+      .slice(0, WRITE_BUFFER_PACKET_COUNT)
       .filter(({mode}) => mode === 'withoutResponse')
       .forEach(write => write.resolve());
   }

@@ -69,7 +69,7 @@ export class SimulatedDeviceLink implements DeviceLink {
     bluetoothId: string,
     listener: ConnectionListener,
   ): Promise<LinkConnection> {
-    await this.waitFor(CONNECT_DURATION_MS);
+    await this.waitForDuration(CONNECT_DURATION_MS);
     if (this.adapterState !== 'on') {
       throw new Error(`Connect while the adapter is ${this.adapterState}`);
     }
@@ -77,7 +77,7 @@ export class SimulatedDeviceLink implements DeviceLink {
       candidate => candidate.bluetoothId === bluetoothId,
     );
     if (!peripheral?.isConnectable) {
-      await this.waitFor(CONNECT_TIMEOUT_MS);
+      await this.waitForDuration(CONNECT_TIMEOUT_MS);
       throw new Error(`Connect to ${bluetoothId} timed out`);
     }
     return peripheral.acceptConnection(listener);
@@ -103,7 +103,7 @@ export class SimulatedDeviceLink implements DeviceLink {
     this.peripherals.forEach(peripheral => peripheral.dropConnection());
   }
 
-  private waitFor(durationMs: number): Promise<void> {
+  private waitForDuration(durationMs: number): Promise<void> {
     return new Promise(resolve =>
       this.connectTimers.startTimeout(resolve, durationMs),
     );

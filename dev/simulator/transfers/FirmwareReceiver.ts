@@ -15,16 +15,16 @@ export type FirmwareMessage = Extract<
 >;
 
 /** `installed` is after a successful verification and before its ack. */
-export type UpdateStage = 'start' | 'transfer' | 'verification' | 'installed';
+type UpdateStage = 'start' | 'transfer' | 'verification' | 'installed';
 
 /** Happens once. At the `transfer` stage, it happens when half of the image has arrived. */
-export interface UpdateInterruption {
+interface UpdateInterruption {
   stage: UpdateStage;
   effect: 'dropConnection' | 'powerOff' | 'reboot';
 }
 
 /** Applies to the block that holds the byte at `offset`, the next `count` times that it is due. */
-export interface BlockFault {
+interface BlockFault {
   type: 'omitBlock' | 'corruptByte';
   offset: number;
   count: number;

@@ -27,7 +27,7 @@ export interface StoredRecording extends FlightListEntry {
 }
 
 /** Applies to the chunk that holds the byte at `offset`, the next `count` times that it is sent. */
-export interface ChunkFault {
+interface ChunkFault {
   type: 'omitChunk' | 'corruptByte' | 'dropConnection';
   offset: number;
   count: number;

@@ -10,7 +10,7 @@ export interface ChargeFiring {
   descentRateAfterMps: number | null;
 }
 
-export interface ChargeReport {
+interface ChargeReport {
   channelIndex: number;
   /** Null when the flight's settings are unknown. */
   setting: ChannelDeployment | null;

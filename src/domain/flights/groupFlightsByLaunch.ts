@@ -9,19 +9,19 @@ type GroupableFlight = Pick<
 >;
 
 /** Splits the flights wherever consecutive starts are more than LAUNCH_WINDOW_MS apart. */
-const splitIntoChains = (flights: GroupableFlight[]): GroupableFlight[][] => {
-  const chains: GroupableFlight[][] = [];
-  let previousStart = -Infinity;
+const splitIntoClusters = (flights: GroupableFlight[]): GroupableFlight[][] => {
+  const clusters: GroupableFlight[][] = [];
+  let previousStartedAt = -Infinity;
   for (const flight of sortBy(flights, 'startedAt')) {
     if (flight.startedAt !== null) {
-      if (flight.startedAt - previousStart > LAUNCH_WINDOW_MS) {
-        chains.push([]);
+      if (flight.startedAt - previousStartedAt > LAUNCH_WINDOW_MS) {
+        clusters.push([]);
       }
-      chains.at(-1)?.push(flight);
-      previousStart = flight.startedAt;
+      clusters.at(-1)?.push(flight);
+      previousStartedAt = flight.startedAt;
     }
   }
-  return chains;
+  return clusters;
 };
 
 /**
@@ -39,15 +39,15 @@ export const groupFlightsByLaunch = (
   const automaticFlights = flights.filter(
     flight => !flight.isLaunchGroupManual,
   );
-  for (const chain of splitIntoChains(automaticFlights)) {
-    const existingIds = chain.flatMap(({launchGroupId}) =>
+  for (const cluster of splitIntoClusters(automaticFlights)) {
+    const existingIds = cluster.flatMap(({launchGroupId}) =>
       launchGroupId === null
         ? []
         : [successorIds.get(launchGroupId) ?? launchGroupId],
     );
     const groupId = existingIds[0] ?? createGroupId();
     existingIds.forEach(id => successorIds.set(id, groupId));
-    chain.forEach(({id}) => groupIds.set(id, groupId));
+    cluster.forEach(({id}) => groupIds.set(id, groupId));
   }
 
   for (const {id, launchGroupId} of flights) {

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type {TimeRange} from './chartData';
 import {mapQuantities, type SampleColumns} from './samples';
 import {findTimeIndex} from './timeSeries';
@@ -52,8 +53,9 @@ export const findBucketBoundaries = (
   const bucketWidthMs = (endMs - startMs) / CHART_BUCKET_COUNT;
   const lastIndex = Math.max(sampleCount - 1, 1);
   const innerBoundaries = Array.from({length: CHART_BUCKET_COUNT}, (_, index) =>
-    Math.min(
-      Math.max(findTimeIndex(timesMs, startMs + index * bucketWidthMs), 1),
+    clamp(
+      findTimeIndex(timesMs, startMs + index * bucketWidthMs),
+      1,
       lastIndex,
     ),
   );

@@ -1,7 +1,6 @@
-import {type FlightPhase, isAirborne} from '../flightPhase';
+import type {FlightPhase} from '../flightPhase';
 import {STANDARD_GRAVITY_MPS2} from '../flights/samples';
 import {
-  classifyMotion,
   getLevelDurationMs,
   isSustainedClimb,
   isSustainedDescent,
@@ -18,12 +17,9 @@ const MAX_FIELD_HEIGHT_M = 100;
 /** Longer than the climb to 100 km. */
 const MAX_ASCENT_MS = 180_000;
 /** Longer than a motor burns. */
-const MAX_BOOST_MS = 15_000;
-/** Shorter than any preparation of a rocket for its next flight. */
-const MIN_RELAUNCH_MS = 60_000;
+export const MAX_BOOST_MS = 15_000;
 /** More than the noise of GPS altitude. */
 const MIN_APOGEE_DROP_M = 10;
-
 /** The longest time from apogee until a descent is confirmed. */
 const MAX_CONFIRMATION_MS = 20_000;
 
@@ -32,61 +28,10 @@ interface FlightProgress {
   flight: TrackFlight;
 }
 
-/** What the liftoff rule reads from a track. */
-interface LiftoffContext {
-  phase: FlightPhase;
-  flight: TrackFlight | null;
-  /** The last position at rest. */
-  restingFix: TrackFix | null;
-  /** The latest fixes of the descent phase, also after the landing. */
-  driftFixes: TrackFix[];
-}
-
-const isAfterAscent = (flight: TrackFlight, {timeMs}: TrackFix): boolean =>
-  timeMs - flight.liftoffTimeMs > MAX_ASCENT_MS;
-
-/** Under thrust, a receiver can report a fall from the pad until it loses lock. */
-const canBeBoostError = (
-  {firstFix, lastFix}: Motion,
-  restingFix: TrackFix | null,
-): boolean =>
-  restingFix !== null &&
-  !isWellAbove(firstFix, restingFix) &&
-  lastFix.timeMs - firstFix.timeMs < MAX_BOOST_MS;
-
-/** After a hard touchdown, a receiver can report a climb of hundreds of meters, and then the descent from there. */
-const canBeTouchdownError = (
-  {firstFix}: Motion,
-  driftFixes: TrackFix[],
-): boolean =>
-  driftFixes.some(
-    fix =>
-      classifyMotion(fix) === 'descending' &&
-      firstFix.timeMs - fix.timeMs < MIN_RELAUNCH_MS,
-  );
-
-/** Whether `motion` shows a liftoff. A descent shows one when the whole climb was missed. */
-export const isLiftoff = (
-  {phase, flight, restingFix, driftFixes}: LiftoffContext,
-  motion: Motion,
-): boolean => {
-  if (flight === null) {
-    return (
-      isSustainedClimb(motion) ||
-      (isSustainedDescent(motion) && !canBeBoostError(motion, restingFix))
-    );
-  }
-  const isAscentOver = isAfterAscent(flight, motion.firstFix);
-  const isFlightMotion = isAirborne(phase)
-    ? isSustainedClimb(motion) && isAscentOver
-    : isSustainedClimb(motion) ||
-      (isSustainedDescent(motion) &&
-        restingFix !== null &&
-        isWellAbove(motion.firstFix, restingFix));
-  return (
-    isFlightMotion && !(isAscentOver && canBeTouchdownError(motion, driftFixes))
-  );
-};
+export const isAfterAscent = (
+  flight: TrackFlight,
+  {timeMs}: TrackFix,
+): boolean => timeMs - flight.liftoffTimeMs > MAX_ASCENT_MS;
 
 /**
  * The pad can have been heard long before liftoff. A climb takes no longer

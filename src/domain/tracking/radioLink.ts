@@ -1,16 +1,19 @@
 import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
-import type {RadioReception, TrackerPacket} from './trackerPacket';
+import {
+  type RadioReception,
+  SEQUENCE_RANGE,
+  type TrackerPacket,
+} from './trackerPacket';
 
 export const LINK_STALE_AFTER_MS = 5000;
 export const LINK_LOST_AFTER_MS = 30_000;
 const SUCCESS_WINDOW_MS = 60_000;
-const SEQUENCE_RANGE = 2 ** 16;
 
 /** `none` means that no ground station has heard the tracker since the app was opened. */
-export type LinkState = 'none' | 'connected' | 'stale' | 'lost';
+type LinkState = 'none' | 'connected' | 'stale' | 'lost';
 
-export interface LinkSample extends Pick<
+interface LinkSample extends Pick<
   TrackerPacket,
   'sequence' | 'fixTimeMs' | 'transmitIntervalMs'
 > {

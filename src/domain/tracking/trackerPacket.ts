@@ -32,3 +32,6 @@ export interface TrackerPacket extends GeoPoint {
   /** Null when the tracker sent the packet directly over Bluetooth. */
   radio: RadioReception | null;
 }
+
+/** A packet's `sequence` wraps to 0 at this value. */
+export const SEQUENCE_RANGE = 2 ** 16;

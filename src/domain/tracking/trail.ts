@@ -32,14 +32,14 @@ export const extendTrail = (
     return {trail: [...trail, point], trailSpacingM};
   }
   const widerSpacingM = 2 * trailSpacingM;
-  const thinnedTrail: GeoPoint[] = [];
+  const decimatedTrail: GeoPoint[] = [];
   for (const trailPoint of trail) {
-    if (isFarFromEnd(thinnedTrail, trailPoint, widerSpacingM)) {
-      thinnedTrail.push(trailPoint);
+    if (isFarFromEnd(decimatedTrail, trailPoint, widerSpacingM)) {
+      decimatedTrail.push(trailPoint);
     }
   }
   return extendTrail(
-    {trail: thinnedTrail, trailSpacingM: widerSpacingM},
+    {trail: decimatedTrail, trailSpacingM: widerSpacingM},
     point,
   );
 };

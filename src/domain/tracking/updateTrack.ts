@@ -7,12 +7,8 @@ import {
   isRepeatedOrLate,
   isSamePosition,
 } from './fixFilter';
-import {
-  advanceFlight,
-  isLiftoff,
-  startFlight,
-  updateHighestFix,
-} from './flightProgress';
+import {advanceFlight, startFlight, updateHighestFix} from './flightProgress';
+import {isLiftoff} from './isLiftoff';
 import {
   classifyMotion,
   getLevelDurationMs,
@@ -32,7 +28,7 @@ import {EMPTY_TRAIL, extendTrail, type SpacedTrail} from './trail';
 
 /** A fix after a silence this long belongs to another launch day. */
 export const MAX_TRACK_SILENCE_MS = 6 * 60 * 60 * 1000;
-/** A tracker lost in the air, and heard this much later and this far from its prediction, was picked up. */
+/** A tracker lost in the air, and heard this much later and this far from its prediction, was recovered. */
 const MIN_RECOVERY_MS = 10 * 60 * 1000;
 const MAX_LANDING_RADIUS_COUNT = 4;
 /** A brisk walk. */

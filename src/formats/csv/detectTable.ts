@@ -10,7 +10,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const PREVIEW_ROW_COUNT = 60;
 const SAMPLE_ROW_COUNT = 20;
 
-export interface TableLayout<Result> {
+interface TableLayout<Result> {
   format: CsvFormat<Result>;
   header: CsvHeader;
   headerRowIndex: number;

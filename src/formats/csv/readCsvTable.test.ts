@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import {UserFacingError} from '../../utils/errors';
 import {encodeUtf8} from '../../utils/utf8';
-import {createMemorySource} from '../ByteSource';
+import {createMemorySource} from '../../../dev/sampleLogs/createMemorySource';
 import type {CsvFormat} from './CsvFormat';
 import {readCsvTable} from './readCsvTable';
 

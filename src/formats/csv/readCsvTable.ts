@@ -24,7 +24,7 @@ const isSkippedRow = (cells: string[], headerCells: string[]): boolean =>
 const countLineEnds = (cells: string[]): number =>
   cells.join('').split('\n').length - 1;
 
-/** Returns the rows before the first error. Drops a last row that the end of the file cut short. */
+/** Returns the rows before the first error. Drops a truncated last row. */
 const parseWholeRows = (
   text: string,
   delimiter: string,
@@ -93,7 +93,7 @@ export const readCsvTable = async <Result>(
     }
     onProgress?.(chunks.progressRatio);
     // A quoted cell with a line end in it can continue in the next chunk.
-    const openRow = error
+    const incompleteRow = error
       ? text
           .split('\n')
           .slice(lineNumber - firstLineNumber)
@@ -103,13 +103,13 @@ export const readCsvTable = async <Result>(
       error &&
       (error.code !== 'MissingQuotes' ||
         chunks.isAtEnd ||
-        openRow.length > CHUNK_BYTE_COUNT)
+        incompleteRow.length > CHUNK_BYTE_COUNT)
     ) {
       throw new UserFacingError(
         `Line ${lineNumber} has a quotation mark without its pair.`,
       );
     }
-    text = chunks.isAtEnd ? '' : openRow + (await chunks.readChunk());
+    text = chunks.isAtEnd ? '' : incompleteRow + (await chunks.readChunk());
   }
   if (dataRowCount === 0) {
     throw new UserFacingError('This log has column names but no rows of data.');

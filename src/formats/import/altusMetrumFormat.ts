@@ -158,7 +158,7 @@ class AltusMetrumReader implements CsvRowReader<Promise<FlightLog>> {
     return isRepeated ? NaN : heightM;
   }
 
-  /** Some logs have no speed on the way up. There it is the integral of the acceleration since liftoff. */
+  /** Some logs have no speed during the ascent. There it is the integral of the acceleration since liftoff. */
   private readSpeedMps(
     row: CsvRow,
     accelerationMps2: number,

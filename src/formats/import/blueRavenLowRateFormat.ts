@@ -71,14 +71,15 @@ export const blueRavenLowRateFormat: CsvFormat<Promise<FlightLog>> = {
         clock ??= readBlueRavenClock(header, row);
         const index = collector.addSample(row);
         const {columns} = collector;
-        const up = row.readOptionalNumber(upColumn) ?? NaN;
-        const downrange = row.readOptionalNumber(downrangeColumn) ?? 0;
-        const crossrange = row.readOptionalNumber(crossrangeColumn) ?? 0;
+        const upFtPerS = row.readOptionalNumber(upColumn) ?? NaN;
+        const downrangeFtPerS = row.readOptionalNumber(downrangeColumn) ?? 0;
+        const crossrangeFtPerS = row.readOptionalNumber(crossrangeColumn) ?? 0;
         columns.altitudeM[index] =
           (row.readOptionalNumber(altitudeColumn) ?? NaN) * METERS_PER_FOOT;
-        columns.verticalSpeedMps[index] = up * METERS_PER_FOOT;
+        columns.verticalSpeedMps[index] = upFtPerS * METERS_PER_FOOT;
         columns.speedMps[index] =
-          Math.hypot(up, downrange, crossrange) * METERS_PER_FOOT;
+          Math.hypot(upFtPerS, downrangeFtPerS, crossrangeFtPerS) *
+          METERS_PER_FOOT;
         columns.tiltDeg[index] = row.readOptionalNumber(tiltColumn) ?? NaN;
         for (const flag of pendingFlags) {
           if (row.readOptionalNumber(flag.column)) {

@@ -4,7 +4,7 @@ import type {TrackerLog} from '../tracks/trackerLog';
 
 /** What identifies the flight in both of a Blue Raven's logs. */
 export interface BlueRavenClock {
-  /** Unix time of liftoff in milliseconds; null when the log's times were cut short. */
+  /** Unix time of liftoff in milliseconds; null when the log's times are truncated. */
   startedAt: number | null;
   /** The value of the `Sync` millisecond counter at liftoff; null without that column. */
   syncAtLiftoffMs: number | null;

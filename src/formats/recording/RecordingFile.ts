@@ -46,12 +46,8 @@ export class RecordingFile {
   static async open(source: ByteSource): Promise<RecordingFile> {
     const header = decodeHeader(
       await source.readBytes(0, MAX_HEADER_BYTE_COUNT),
+      source.byteCount,
     );
-    if (header.byteCount !== source.byteCount) {
-      throw new RangeError(
-        `Recording has ${source.byteCount} bytes, expected ${header.byteCount}`,
-      );
-    }
     return new RecordingFile(source, header);
   }
 

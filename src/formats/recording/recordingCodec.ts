@@ -86,8 +86,6 @@ export interface RecordingHeader {
   fixCount: number;
   samplesOffset: number;
   fixesOffset: number;
-  /** The size of the complete recording. */
-  byteCount: number;
 }
 
 export const encodeHeader = (recording: Recording): Uint8Array =>
@@ -104,8 +102,11 @@ export const encodeHeader = (recording: Recording): Uint8Array =>
     MAX_HEADER_BYTE_COUNT,
   );
 
-/** `bytes` starts at the beginning of the recording. Invalid data throws RangeError. */
-export const decodeHeader = (bytes: Uint8Array): RecordingHeader => {
+/** `bytes` starts a recording of `byteCount` bytes. Invalid data or another size throws RangeError. */
+export const decodeHeader = (
+  bytes: Uint8Array,
+  byteCount: number,
+): RecordingHeader => {
   const cursor = createCursor(bytes);
   const {version} = prefixCodec.read(cursor);
   if (version !== FORMAT_VERSION) {
@@ -115,12 +116,13 @@ export const decodeHeader = (bytes: Uint8Array): RecordingHeader => {
   }
   const contents = contentsCodec.read(cursor);
   const fixesOffset = cursor.offset + contents.sampleCount * SAMPLE_BYTE_COUNT;
-  return {
-    ...contents,
-    samplesOffset: cursor.offset,
-    fixesOffset,
-    byteCount: fixesOffset + contents.fixCount * FIX_BYTE_COUNT,
-  };
+  const expectedByteCount = fixesOffset + contents.fixCount * FIX_BYTE_COUNT;
+  if (byteCount !== expectedByteCount) {
+    throw new RangeError(
+      `Recording has ${byteCount} bytes, expected ${expectedByteCount}`,
+    );
+  }
+  return {...contents, samplesOffset: cursor.offset, fixesOffset};
 };
 
 export const encodeFixes = (fixes: RecordedFix[]): Uint8Array =>
@@ -144,12 +146,7 @@ export const encodeRecording = (recording: Recording): Uint8Array =>
 
 /** Decodes in one synchronous step, so it suits small recordings only. */
 export const decodeRecording = (bytes: Uint8Array): Recording => {
-  const {info, samplesOffset, fixesOffset, byteCount} = decodeHeader(bytes);
-  if (bytes.length !== byteCount) {
-    throw new RangeError(
-      `Recording has ${bytes.length} bytes, expected ${byteCount}`,
-    );
-  }
+  const {info, samplesOffset, fixesOffset} = decodeHeader(bytes, bytes.length);
   return {
     ...info,
     samples: decodeSamples(bytes.subarray(samplesOffset, fixesOffset)),

@@ -1,13 +1,13 @@
 import clamp from 'lodash/clamp';
 import {getDistanceM} from '../../domain/geo';
 import type {ReceivedPacket} from '../../domain/tracking/track';
+import {SEQUENCE_RANGE} from '../../domain/tracking/trackerPacket';
 import type {TrackerLog, TrackerLogRow} from './trackerLog';
 
 /** The ranges of a packet's fields. */
 const MAX_SPEED_MPS = 3000;
 const MAX_BATTERY_V = 30;
 const MAX_SATELLITE_COUNT = 255;
-const SEQUENCE_RANGE = 2 ** 16;
 const TRANSMIT_INTERVAL_MS = 1000;
 
 const AT_REST = {verticalMps: 0, horizontalMps: 0};

@@ -2,7 +2,7 @@ import {formatTrackerCsv} from '../../../test/tracking/formatTrackerCsv';
 import {PacketSeries} from '../../../test/tracking/PacketSeries';
 import {getGpsApogeeM} from '../../domain/tracking/track';
 import {encodeUtf8} from '../../utils/utf8';
-import {createMemorySource} from '../ByteSource';
+import {createMemorySource} from '../../../dev/sampleLogs/createMemorySource';
 import {readCsvTable} from '../csv/readCsvTable';
 import {FEATHERWEIGHT_TRACK_FORMATS} from './featherweightFormats';
 import {splitLogIntoFlights} from './splitLogIntoFlights';
@@ -93,7 +93,7 @@ describe('splitLogIntoFlights', () => {
     const [log] = await readLogs(formatTrackerCsv(series.packets));
     const rows = log.rows.map(row => ({...row, ...rowChanges}));
     const flights = await splitLogIntoFlights({...log, rows});
-    return flights.map(({track}) => Math.round(getGpsApogeeM(track) ?? 0));
+    return flights.map(track => Math.round(getGpsApogeeM(track) ?? 0));
   };
 
   it('returns each flight of a log', async () => {

@@ -1,5 +1,5 @@
-import {TrackBuilder} from '../../domain/tracking/TrackBuilder';
 import type {FullTrack} from '../../domain/tracking/track';
+import {TrackSplitter} from '../../domain/tracking/TrackSplitter';
 import {yieldToEventLoop} from '../../utils/yieldToEventLoop';
 import {convertLogToPackets} from './convertLogToPackets';
 import type {TrackerLog} from './trackerLog';
@@ -11,22 +11,14 @@ const PACKETS_PER_YIELD = 256;
 /** Applies the live tracking rules to a log, and returns its tracks that have a liftoff. */
 export const splitLogIntoFlights = async (
   log: TrackerLog,
-): Promise<{track: FullTrack}[]> => {
-  const tracks: FullTrack[] = [];
-  let builder = new TrackBuilder();
+): Promise<FullTrack[]> => {
+  const splitter = new TrackSplitter();
   let packetCount = 0;
   for (const received of convertLogToPackets(log, LOG_TRACKER_SERIAL)) {
-    const nextPackets = builder.addPacket(received);
-    if (nextPackets) {
-      tracks.push(builder.getFullTrack());
-      builder = new TrackBuilder();
-      nextPackets.forEach(packet => builder.addPacket(packet));
-    }
+    splitter.addPacket(received);
     if (++packetCount % PACKETS_PER_YIELD === 0) {
       await yieldToEventLoop();
     }
   }
-  return [...tracks, builder.getFullTrack()]
-    .filter(({flight}) => flight)
-    .map(track => ({track}));
+  return splitter.getFullTracks().filter(({flight}) => flight);
 };

@@ -9,7 +9,7 @@ import {decodeUtf8, encodeUtf8} from '../../utils/utf8';
 const VERSION = 1;
 const CRC_BYTE_COUNT = 4;
 
-/** The state of a track after its first `recordCount` records. It spares the start-up a replay of the whole file. */
+/** The state of a track after its first `recordCount` records. Start-up replays only the later records. */
 export interface TrackCheckpoint {
   recordCount: number;
   track: TrackState;

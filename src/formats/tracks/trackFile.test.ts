@@ -3,7 +3,7 @@ import {PacketSeries} from '../../../test/tracking/PacketSeries';
 import type {ReceivedPacket} from '../../domain/tracking/track';
 import {continueTrack, EMPTY_TRACK} from '../../domain/tracking/updateTrack';
 import {concatBytes} from '../../utils/binary/concatBytes';
-import {createMemorySource} from '../ByteSource';
+import {createMemorySource} from '../../../dev/sampleLogs/createMemorySource';
 import {decodeTrackCheckpoint, encodeTrackCheckpoint} from './trackCheckpoint';
 import {
   countRecords,

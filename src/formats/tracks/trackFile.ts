@@ -11,7 +11,7 @@ import {trackerPacketCodec} from '../trackerPacketCodec';
 
 /**
  * A track file is a header followed by fixed-size records, each padded with
- * zeros and ended by its CRC-32. A damaged record costs only itself, and the
+ * zeros and ended by its CRC-32. A damaged record is skipped, and the
  * next write overwrites a half-written one.
  */
 const MAGIC = 0x4b545244; // "DRTK"
@@ -59,7 +59,7 @@ const isRecordIntact = (record: Uint8Array): boolean =>
   uint32.read(createCursor(record, CRC_OFFSET)) ===
   computeCrc32(record.subarray(0, CRC_OFFSET));
 
-const checkHeader = async (source: ByteSource): Promise<void> => {
+const assertValidHeader = async (source: ByteSource): Promise<void> => {
   const bytes = await source.readBytes(0, HEADER_BYTE_COUNT);
   const header =
     bytes.length === HEADER_BYTE_COUNT ? decodeBytes(headerCodec, bytes) : null;
@@ -79,7 +79,7 @@ export const readTrackFile = async (
   firstRecordIndex: number,
   onPacket: (received: ReceivedPacket) => void,
 ): Promise<void> => {
-  await checkHeader(source);
+  await assertValidHeader(source);
   const recordCount = countRecords(source.byteCount);
   for (
     let index = firstRecordIndex;

@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import {v4 as createUuid} from 'uuid';
-import {createOverview} from '../../domain/flights/createChartData';
+import {createOverview} from '../../domain/flights/createOverview';
 import type {Flight} from '../../domain/flights/flight';
 import type {Recording} from '../../domain/flights/recording';
 import type {ByteSource} from '../../formats/ByteSource';

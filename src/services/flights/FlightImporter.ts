@@ -28,12 +28,14 @@ const listRecordings = async (log: FlightLog): Promise<Recording[]> => {
   const recordings: Recording[] = [];
   for (const trackerLog of log.trackerLogs) {
     const deviceName = normalizeFlightName(trackerLog.trackerName);
-    for (const {track} of await splitLogIntoFlights(trackerLog)) {
+    for (const track of await splitLogIntoFlights(trackerLog)) {
       const recording = createRecordingFromTrack(track, {
         deviceSerial: null,
         deviceName,
       });
-      recordings.push(...(recording ? [recording] : []));
+      if (recording) {
+        recordings.push(recording);
+      }
     }
   }
   if (recordings.length === 0) {

@@ -11,7 +11,7 @@ import {storeUniqueFlight} from './storeUniqueFlight';
 
 const RECOVERED_FLIGHT_NAME = 'Recovered flight';
 
-/** Only a file that is provably cut short or no recording is incomplete; a read error proves nothing. */
+/** True for a truncated file or an invalid header, and false after a read error. */
 const isIncompleteRecording = (index: FlightIndex, path: string) =>
   index.files.openRecording(path).then(
     () => false,
