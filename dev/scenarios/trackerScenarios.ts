@@ -142,7 +142,7 @@ export const trackerScenarios: Scenario[] = [
   {
     name: 'station-two-trackers',
     description:
-      'A ground station that also hears a stranger, while the phone has no fix',
+      'A ground station that also hears another flyer, while the phone has no fix',
     isMainScreen: true,
     setUp: async harness => {
       const {station} = await setUpOnPad(harness);

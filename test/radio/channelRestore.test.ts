@@ -9,7 +9,7 @@ import {
   selectMonitoring,
   selectNeedsRestore,
 } from '../../src/core/radio/radio.selectors';
-import {selectStrangerTrackers} from '../../src/core/tracking/tracking.selectors';
+import {selectUnownedTrackers} from '../../src/core/tracking/tracking.selectors';
 import {isSameChannel} from '../../src/domain/radio/channelPlans';
 import {launchTestApp} from '../support/createTestHarness';
 
@@ -65,7 +65,7 @@ describe.each([
       await harness.advanceTime(RECONNECT_TIME_MS);
       expect(station.channel).toEqual(ownChannel);
       expect(selectMonitoring(harness.getState())).toBeNull();
-      expect(selectStrangerTrackers(harness.getState())).toEqual([]);
+      expect(selectUnownedTrackers(harness.getState())).toEqual([]);
     },
   );
 

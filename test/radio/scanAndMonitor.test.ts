@@ -13,7 +13,7 @@ import {
 import {
   selectFollowedSerial,
   selectMonitoredTracker,
-  selectStrangerTrackers,
+  selectUnownedTrackers,
   selectTracker,
 } from '../../src/core/tracking/tracking.selectors';
 import {getChannelUse, getScanTotals} from '../../src/domain/radio/channelScan';
@@ -82,7 +82,7 @@ describe('a scan', () => {
       transmitIntervalMs: 20,
     });
     await scanAllChannels(harness, station);
-    expect(selectStrangerTrackers(harness.getState())).toEqual([]);
+    expect(selectUnownedTrackers(harness.getState())).toEqual([]);
   });
 
   test('ends monitoring that is still starting', async () => {
@@ -153,7 +153,7 @@ describe('monitoring', () => {
     await harness.waitForResult(monitor.stopMonitoring());
     station.sendMessage({type: 'trackerPacket', packet});
     await harness.advanceTime(500);
-    expect(selectStrangerTrackers(harness.getState())).toEqual([]);
+    expect(selectUnownedTrackers(harness.getState())).toEqual([]);
   });
 
   test('refuses the own channel', async () => {

@@ -213,7 +213,7 @@ describe('content', () => {
     expect(screen.queryByText(/^From /)).toBeNull();
   });
 
-  it('shows each of the user’s trackers, and no stranger’s', async () => {
+  it('shows each of the user’s trackers, and no other flyer’s', async () => {
     await renderScreenAfter(async harness => {
       const {station} = await setUpOnPad(harness);
       harness.simulation.addOtherFlyerTracker({

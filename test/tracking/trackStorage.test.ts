@@ -4,7 +4,7 @@ import {getPositionFromSite} from '../../dev/simulator/launchSite';
 import {
   selectFlownTracks,
   selectHasUnsavedPackets,
-  selectStrangerTrackers,
+  selectUnownedTrackers,
   selectUnrecoveredTrackers,
 } from '../../src/core/tracking/tracking.selectors';
 import {
@@ -117,7 +117,7 @@ describe('after an app kill', () => {
     await harness.advanceTime(3000);
     harness.phone.clock.wallClockErrorMs = 25 * 3_600_000;
     await restartOutOfRange();
-    expect(selectStrangerTrackers(harness.getState())).toEqual([]);
+    expect(selectUnownedTrackers(harness.getState())).toEqual([]);
     expect(listTrackFiles()).toHaveLength(1);
   });
 });

@@ -6,7 +6,7 @@ import {
   selectFollowedSerial,
   selectFollowedTracker,
   selectMonitoredTracker,
-  selectStrangerTrackers,
+  selectUnownedTrackers,
   selectUnrecoveredTrackers,
 } from '../../src/core/tracking/tracking.selectors';
 import {getLinkState} from '../../src/domain/tracking/radioLink';
@@ -42,9 +42,7 @@ describe('two trackers', () => {
     tracker.stopPackets();
     await harness.advanceTime(60_000);
     expect(selectFollowedSerial(harness.getState())).toBe(tracker.serial);
-    expect(getSerials(selectStrangerTrackers(harness.getState()))).toEqual([
-      77,
-    ]);
+    expect(getSerials(selectUnownedTrackers(harness.getState()))).toEqual([77]);
   });
 
   it('are both kept as unrecovered once the user has followed the second', async () => {

@@ -79,7 +79,7 @@ describe('scope', () => {
     ]);
   });
 
-  test("a stranger's tracker does not affect the verdict", async () => {
+  test("another flyer's tracker does not affect the verdict", async () => {
     const {harness, getReadiness} = await setUpRocket();
 
     harness.simulation.addOtherFlyerTracker({serial: 77, batteryV: 3.1});

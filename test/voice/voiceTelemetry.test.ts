@@ -98,12 +98,14 @@ describe('readout', () => {
     expect(spokenTexts).toEqual([expect.stringMatching(/^Simulated\. /)]);
   });
 
-  test('stays with the followed tracker when a stranger flies', async () => {
+  test('stays with the followed tracker when another flyer flies', async () => {
     const {harness, findSpoken} = await startListening();
-    const stranger = harness.simulation.addOtherFlyerTracker({serial: 77});
+    const unownedTracker = harness.simulation.addOtherFlyerTracker({
+      serial: 77,
+    });
     await harness.advanceTime(4000);
 
-    await flyRocket(harness, {devices: [stranger]});
+    await flyRocket(harness, {devices: [unownedTracker]});
 
     expect(findSpoken(/Liftoff|Apogee|Climbing/)).toEqual([]);
   });

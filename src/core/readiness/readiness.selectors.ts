@@ -109,7 +109,7 @@ export const selectLaunchReadiness = (
           name,
           batteryType: selectDevice(state, id)?.batteryType ?? null,
           tracker: selectTracker(state, serial),
-          mayBeStranger:
+          isOwnershipUnconfirmed:
             !(id in state.rocket.isInRocketByDeviceId) &&
             serial === selectFollowedSerial(state) &&
             selectIsFollowedTrackerAmbiguous(state),

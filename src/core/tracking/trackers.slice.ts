@@ -5,7 +5,7 @@ import {deviceForgotten} from '../devices/devices.slice';
 
 interface TrackersState {
   followedSerial: number | null;
-  /** True while the followed tracker is only the first one heard, which may be a stranger's, or has been forgotten. */
+  /** True while the followed tracker is only the first one heard, which may be another flyer's, or has been forgotten. */
   isFollowedByDefault: boolean;
   /** Trackers that the user has followed or connected to. Forget does not remove them. */
   ownSerials: number[];

@@ -96,7 +96,7 @@ export const selectUnrecoveredTrackers = createSelector(
 );
 
 /** Trackers heard on the user's own channel that the user has never followed or connected to. */
-export const selectStrangerTrackers = createSelector(
+export const selectUnownedTrackers = createSelector(
   [selectRealTrackersBySerial, selectOwnSerials],
   (bySerial, ownSerials): TrackerState[] =>
     Object.values(bySerial).filter(({serial}) => !ownSerials.includes(serial)),

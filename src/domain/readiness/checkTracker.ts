@@ -15,7 +15,7 @@ export interface TrackerFacts {
   /** Null when the tracker has never been heard. */
   tracker: TrackerState | null;
   /** True when it counts only because it was heard first, and other trackers share its channel. */
-  mayBeStranger: boolean;
+  isOwnershipUnconfirmed: boolean;
 }
 
 const MIN_SATELLITE_COUNT = 4;
@@ -56,7 +56,7 @@ const checkGps = (
 };
 
 const checkLink = (
-  {name, tracker, mayBeStranger}: TrackerFacts,
+  {name, tracker, isOwnershipUnconfirmed}: TrackerFacts,
   hasGroundStation: boolean,
   nowMs: number,
 ): Finding => {
@@ -69,7 +69,7 @@ const checkLink = (
       reason: 'No ground station is connected',
     };
   }
-  if (mayBeStranger) {
+  if (isOwnershipUnconfirmed) {
     return {
       kind: 'link',
       result: 'unconfirmed',

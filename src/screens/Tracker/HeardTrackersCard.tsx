@@ -9,7 +9,7 @@ import {
   selectFollowedSerial,
   selectIsFollowedTrackerAmbiguous,
   selectOwnTrackers,
-  selectStrangerTrackers,
+  selectUnownedTrackers,
 } from '../../core/tracking/tracking.selectors';
 import {describePhase} from '../../domain/recovery/trackerReadout';
 import type {TrackerState} from '../../domain/tracking/trackerState';
@@ -64,11 +64,11 @@ const TrackerRow = ({tracker, isOwn, isFollowed}: TrackerRowProps) => {
 export const HeardTrackersCard = () => {
   const followedSerial = useAppSelector(selectFollowedSerial);
   const ownTrackers = useAppSelector(selectOwnTrackers);
-  const strangers = useAppSelector(selectStrangerTrackers);
+  const unownedTrackers = useAppSelector(selectUnownedTrackers);
   const isAmbiguous = useAppSelector(selectIsFollowedTrackerAmbiguous);
   const isUnconfirmed = (serial: number) =>
     isAmbiguous && serial === followedSerial;
-  const trackers = [...ownTrackers, ...strangers].filter(
+  const trackers = [...ownTrackers, ...unownedTrackers].filter(
     ({link, serial}) => link !== null || serial === followedSerial,
   );
   return (

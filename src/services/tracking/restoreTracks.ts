@@ -16,7 +16,7 @@ import {
 } from './trackPaths';
 
 /** Long enough to follow a tracker on the morning after its flight. */
-const MAX_STRANGER_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_UNOWNED_TRACK_AGE_MS = 24 * 60 * 60 * 1000;
 
 export interface OpenTrack {
   trackId: string;
@@ -48,11 +48,11 @@ export const restoreTracks = async (
     }
     const {trackerSerial} = lastPacket.packet;
     const {ownSerials} = store.getState().trackers;
-    const isOldStranger =
+    const isExpiredUnownedTrack =
       ownSerials.length > 0 &&
       !ownSerials.includes(trackerSerial) &&
-      clock.getWallTimeMs() - lastPacket.receivedAt > MAX_STRANGER_AGE_MS;
-    return !isOldStranger && !openTracksBySerial.has(trackerSerial);
+      clock.getWallTimeMs() - lastPacket.receivedAt > MAX_UNOWNED_TRACK_AGE_MS;
+    return !isExpiredUnownedTrack && !openTracksBySerial.has(trackerSerial);
   };
 
   const restoreTrack = async (trackId: string): Promise<void> => {
