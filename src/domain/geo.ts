@@ -7,6 +7,8 @@ export interface GeoPoint {
   lon: number;
 }
 
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 const toTurfPosition = ({lat, lon}: GeoPoint): [number, number] => [lon, lat];
 
 /** Maps any angle to the range from 0° (inclusive) to 360° (exclusive). */

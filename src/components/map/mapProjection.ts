@@ -1,5 +1,9 @@
 import clamp from 'lodash/clamp';
-import {type GeoPoint, normalizeDegrees} from '../../domain/geo';
+import {
+  type GeoPoint,
+  normalizeDegrees,
+  RADIANS_PER_DEGREE,
+} from '../../domain/geo';
 import type {MapRegion} from './MapViewProps';
 
 export interface ScreenPoint {
@@ -13,7 +17,6 @@ export interface Size {
 }
 
 const EARTH_RADIUS_M = 6_371_009;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_MERCATOR_LATITUDE_DEG = 85;
 const MIN_METERS_PER_POINT = 0.1;
 const MAX_METERS_PER_POINT = 20_000;

@@ -11,6 +11,7 @@ import {
   getBearingDeg,
   getDestination,
   getDistanceM,
+  RADIANS_PER_DEGREE,
 } from '../../domain/geo';
 import type {UnitSystem} from '../../domain/settings';
 import type {MapRegion} from './MapViewProps';
@@ -77,7 +78,7 @@ export const getRangeRings = (
   const middleDeg = isOriginInView ? 180 : getBearingDeg(origin, center);
   const halfSpanDeg = isOriginInView
     ? 180
-    : (Math.asin(viewRadiusM / distanceM) * 180) / Math.PI;
+    : Math.asin(viewRadiusM / distanceM) / RADIANS_PER_DEGREE;
   const bearingsDeg = range(RING_SEGMENT_COUNT + 1).map(
     index => middleDeg + halfSpanDeg * ((2 * index) / RING_SEGMENT_COUNT - 1),
   );

@@ -1,3 +1,4 @@
+import {RADIANS_PER_DEGREE} from '../geo';
 import type {Vector3} from './accelerometerCalibration';
 
 export const AXES = ['x', 'y', 'z'] as const;
@@ -53,7 +54,7 @@ export const CALIBRATION_FACES: CalibrationFace[] = [
 ];
 
 /** computeCalibration compensates for a tilt within this limit. */
-const MAX_FACE_TILT_RAD = (20 * Math.PI) / 180;
+const MAX_FACE_TILT_RAD = 20 * RADIANS_PER_DEGREE;
 
 export const mapAxes = (getValue: (axis: Axis) => number): Vector3 => ({
   x: getValue('x'),

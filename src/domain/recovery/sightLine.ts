@@ -1,4 +1,9 @@
-import {type GeoPoint, getBearingDeg, getDistanceM} from '../geo';
+import {
+  type GeoPoint,
+  getBearingDeg,
+  getDistanceM,
+  RADIANS_PER_DEGREE,
+} from '../geo';
 import {DEVICE_GPS_ERROR_M, type Origin, type OriginKind} from './origin';
 
 export interface SightTarget extends GeoPoint {
@@ -42,7 +47,7 @@ export const getSightLine = (
     elevationDeg:
       heightDifferenceM === null
         ? null
-        : (Math.atan2(heightDifferenceM, distanceM) * 180) / Math.PI,
+        : Math.atan2(heightDifferenceM, distanceM) / RADIANS_PER_DEGREE,
     combinedErrorM: origin.accuracyM + DEVICE_GPS_ERROR_M,
   };
 };

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import {normalizeDegrees} from '../../domain/geo';
+import {normalizeDegrees, RADIANS_PER_DEGREE} from '../../domain/geo';
 
 /** Rotates phone axes (x right, y top, z out of the screen) into world axes with z up. */
 export interface Quaternion {
@@ -9,7 +9,6 @@ export interface Quaternion {
   qz: number;
 }
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 const BLEND_START_PITCH_DEG = 55;
 const BLEND_END_PITCH_DEG = 75;
 
@@ -29,7 +28,7 @@ export const computeHeadingDeg = ({qw, qx, qy, qz}: Quaternion): number => {
     y: -2 * (qy * qz - qw * qx),
     z: 2 * (qx * qx + qy * qy) - 1,
   };
-  const pitchDeg = Math.atan2(top.z, -back.z) * DEGREES_PER_RADIAN;
+  const pitchDeg = Math.atan2(top.z, -back.z) / RADIANS_PER_DEGREE;
   const backWeight = clamp(
     (pitchDeg - BLEND_START_PITCH_DEG) /
       (BLEND_END_PITCH_DEG - BLEND_START_PITCH_DEG),
@@ -38,5 +37,5 @@ export const computeHeadingDeg = ({qw, qx, qy, qz}: Quaternion): number => {
   );
   const x = top.x + (back.x - top.x) * backWeight;
   const y = top.y + (back.y - top.y) * backWeight;
-  return normalizeDegrees(Math.atan2(x, y) * DEGREES_PER_RADIAN);
+  return normalizeDegrees(Math.atan2(x, y) / RADIANS_PER_DEGREE);
 };

@@ -1,12 +1,12 @@
 import type {Camera, LatLng} from 'react-native-maps';
 import type {MapRegion} from '../../components/map/MapViewProps';
-import type {GeoPoint} from '../../domain/geo';
+import {type GeoPoint, RADIANS_PER_DEGREE} from '../../domain/geo';
 
 /** At zoom 0 the equator is 256 density-independent pixels long. */
 const EQUATOR_METERS_PER_POINT = 40_075_017 / 256;
 
 const getMetersPerPointAtZoomZero = (lat: number): number =>
-  EQUATOR_METERS_PER_POINT * Math.cos((lat * Math.PI) / 180);
+  EQUATOR_METERS_PER_POINT * Math.cos(lat * RADIANS_PER_DEGREE);
 
 export const toLatLng = ({lat, lon}: GeoPoint): LatLng => ({
   latitude: lat,

@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import {memo} from 'react';
 import Svg, {Circle, G, Path, Text} from 'react-native-svg';
+import {RADIANS_PER_DEGREE} from '../../domain/geo';
 import {FONTS, useTheme} from '../../theme';
 
 /** The dial is drawn in a square from −100 to 100, with north toward negative y. */
@@ -11,8 +12,8 @@ const CARDINAL_POINTS = ['N', 'E', 'S', 'W'];
 const createTickPath = (anglesDeg: number[], innerRadius: number): string =>
   anglesDeg
     .map(angleDeg => {
-      const sine = Math.sin((angleDeg * Math.PI) / 180);
-      const cosine = Math.cos((angleDeg * Math.PI) / 180);
+      const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+      const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
       return `M${sine * innerRadius} ${cosine * innerRadius}L${sine * 93} ${cosine * 93}`;
     })
     .join('');
