@@ -110,5 +110,11 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.header,
   },
-  smallText: {fontSize: 12, lineHeight: 16},
+  // Tight, so that the longest caption stays inside the smallest disc.
+  smallText: {
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: -0.3,
+    marginVertical: -1,
+  },
 }));
