@@ -36,6 +36,7 @@ interface TrackerHeroProps {
   view: TrackerView | null;
   /** Takes the gauge's place before the launch. */
   readiness: LaunchReadiness | null;
+  isMonitoring: boolean;
   /** Notices, at the top of the card. */
   children: ReactNode;
 }
@@ -81,7 +82,21 @@ const getPhaseReading = (
   );
 };
 
-const WaitingHero = ({view, readiness, children}: TrackerHeroProps) => (
+const describeWait = (isHeard: boolean, isMonitoring: boolean): string => {
+  if (isHeard) {
+    return 'The tracker has no GPS position yet. Give it a few minutes under open sky.';
+  }
+  return isMonitoring
+    ? 'No tracker has been heard on this channel yet.'
+    : 'Your tracker has not been heard yet. Switch it on, on the ground station’s channel.';
+};
+
+const WaitingHero = ({
+  view,
+  readiness,
+  isMonitoring,
+  children,
+}: TrackerHeroProps) => (
   <Hero
     gauge={
       readiness ? (
@@ -97,23 +112,18 @@ const WaitingHero = ({view, readiness, children}: TrackerHeroProps) => (
     }>
     {children}
     <AppText color="textSecondary" align="center">
-      {view
-        ? 'The tracker has no GPS position yet. Give it a few minutes under open sky.'
-        : 'Your tracker has not been heard yet. Switch it on, on the ground station’s channel.'}
+      {describeWait(view !== null, isMonitoring)}
     </AppText>
     {view && <TrackerSourcePills tracker={view.tracker} />}
   </Hero>
 );
 
-export const TrackerHero = ({view, readiness, children}: TrackerHeroProps) => {
+export const TrackerHero = (props: TrackerHeroProps) => {
+  const {view, readiness, children} = props;
   const units = useUnits();
   const fix = view?.tracker.track.lastFix;
   if (!view || !fix) {
-    return (
-      <WaitingHero view={view} readiness={readiness}>
-        {children}
-      </WaitingHero>
-    );
+    return <WaitingHero {...props} />;
   }
   const {tracker, readout, sightLine} = view;
   const {phase, staleAgeMs: ageMs} = readout;

@@ -75,7 +75,10 @@ export const TrackerScreen = ({navigation, route}: ScreenProps<'Tracker'>) => {
         </ButtonRow>
       }>
       <TapZone onPress={isMonitoring ? noop : handleTap}>
-        <TrackerHero view={view} readiness={readiness}>
+        <TrackerHero
+          view={view}
+          readiness={readiness}
+          isMonitoring={isMonitoring}>
           {readiness && (
             <VerdictSummary readiness={readiness} onPress={handleTap} />
           )}
